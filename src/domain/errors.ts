@@ -1,0 +1,36 @@
+import type { VisitLimitName } from './limits';
+import { VISIT_LIMITS } from './limits';
+
+/** A file or database write failed, or would fail, because the disk is full. */
+export class StorageFullError extends Error {
+  name = 'StorageFullError';
+}
+
+/** A write would take a visit past one of VISIT_LIMITS. */
+export class VisitLimitError extends Error {
+  name = 'VisitLimitError';
+
+  constructor(readonly limitName: VisitLimitName) {
+    super(`${limitName} would exceed the limit of ${VISIT_LIMITS[limitName]}`);
+  }
+}
+
+/** An action refers to a record that has been deleted. */
+export class RecordNotFoundError extends Error {
+  name = 'RecordNotFoundError';
+
+  constructor(entityName: string, id: string) {
+    super(`${entityName} with id ${id} does not exist`);
+  }
+}
+
+/** The database was written by a later release. */
+export class NewerDatabaseError extends Error {
+  name = 'NewerDatabaseError';
+
+  constructor(schemaVersion: number, supportedVersion: number) {
+    super(
+      `schemaVersion ${schemaVersion} exceeds supported version ${supportedVersion}`,
+    );
+  }
+}

@@ -1,0 +1,4 @@
+export interface LocaleSource {
+  /** The BCP 47 tag of the first device locale. */
+  getLanguageTag(): string;
+}

@@ -1,0 +1,22 @@
+import type { PermissionStatus } from './permission';
+
+export interface LocationFix {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  measuredAt: Date;
+}
+
+export type LocationResult =
+  | { status: 'located'; fix: LocationFix }
+  | { status: 'denied' | 'unavailable' | 'timeout' };
+
+/** Only requestPermission shows a prompt. */
+export interface LocationSource {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** Always settles within `timeoutMs`. */
+  getCurrentLocation(timeoutMs: number): Promise<LocationResult>;
+  /** May never call `listener`. Returns the function that stops the watch. */
+  watchLocation(listener: (result: LocationResult) => void): () => void;
+}
