@@ -1,0 +1,65 @@
+import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+import type { ResultSet, SQLiteDatabase } from 'react-native-sqlite-storage';
+import SQLite from 'react-native-sqlite-storage';
+import type { SqliteConnection, SqliteDriver } from '../sqliteDriver';
+import { translateStorageError } from './storageError';
+
+declare module 'react-native-sqlite-storage' {
+  // The published types pass a transaction to these callbacks; the runtime does not.
+  interface SQLiteDatabase {
+    executeSql(
+      statement: string,
+      parameters: unknown[],
+      onSuccess: (result: ResultSet) => void,
+      onError: (error: unknown) => void,
+    ): void;
+  }
+}
+
+/** iOS never calls back when sqlite3_open_v2 fails. */
+const OPEN_TIMEOUT_MS = 15_000;
+
+function wrapConnection(database: SQLiteDatabase): SqliteConnection {
+  return {
+    execute: (sql, parameters = []) =>
+      new Promise((resolve, reject) => {
+        database.executeSql(
+          sql,
+          [...parameters],
+          (result: ResultSet) => resolve(result.rows.raw()),
+          (error: unknown) => reject(translateStorageError(error)),
+        );
+      }),
+    close: () =>
+      new Promise((resolve, reject) => {
+        database.close(resolve, error => reject(translateStorageError(error)));
+      }),
+  };
+}
+
+/** Uses the callback API: the library's promise API resolves even when opening fails. */
+export function createNativeSqliteDriver(): SqliteDriver {
+  return {
+    async open(databaseName) {
+      const opening = new Promise<SQLiteDatabase>((resolve, reject) => {
+        SQLite.openDatabase(
+          { name: databaseName, location: 'default' },
+          resolve,
+          error => reject(translateStorageError(error)),
+        );
+      });
+      return wrapConnection(
+        await pTimeout(opening, { milliseconds: OPEN_TIMEOUT_MS }),
+      );
+    },
+    getDatabasePath: databaseName =>
+      Platform.OS === 'ios'
+        ? `${RNFS.LibraryDirectoryPath}/LocalDatabase/${databaseName}`
+        : RNFS.DocumentDirectoryPath.replace(
+            /files$/,
+            `databases/${databaseName}`,
+          ),
+  };
+}
