@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import type { SqlExecutor } from '../database/executor';
+import type { Photo } from '../domain/entities';
+import { photoSchema } from '../domain/entities';
+import { createPlaceholders, insertRows, selectRows } from './rows';
+
+const table = {
+  name: 'photos',
+  schema: photoSchema.extend({ projectId: z.string() }),
+};
+
+/** The order that numbers a visit's photos. Photos picked together share `taken_at`. */
+const OLDEST_FIRST = 'ORDER BY taken_at, rowid';
+
+export function listPhotos(executor: SqlExecutor, visitId: string) {
+  return selectRows(
+    executor,
+    photoSchema,
+    `SELECT * FROM photos WHERE visit_id = ? ${OLDEST_FIRST}`,
+    [visitId],
+  );
+}
+
+/** The first `photoCount` photos of each visit. `visitIds` holds fewer than 999 ids. */
+export function listFirstPhotos(
+  executor: SqlExecutor,
+  visitIds: readonly string[],
+  photoCount: number,
+) {
+  return selectRows(
+    executor,
+    photoSchema,
+    `SELECT photo.* FROM visits CROSS JOIN photos AS photo
+     WHERE visits.id IN (${createPlaceholders(visitIds.length)})
+       AND photo.rowid IN (SELECT rowid FROM photos WHERE visit_id = visits.id ${OLDEST_FIRST} LIMIT ?)
+     ORDER BY photo.taken_at, photo.rowid`,
+    [...visitIds, photoCount],
+  );
+}
+
+export function insertPhotos(
+  executor: SqlExecutor,
+  photos: readonly (Photo & { projectId: string })[],
+) {
+  return insertRows(executor, table, photos);
+}
