@@ -24,3 +24,11 @@ export function createI18n(languageTag: string): I18n {
   });
   return i18n;
 }
+
+export function applyDeviceLanguage(i18n: I18n, languageTag: string): void {
+  const language = resolveLanguage(languageTag);
+  if (language !== i18n.language) {
+    // The catalogs are bundled, so the change is complete when the call returns.
+    void i18n.changeLanguage(language);
+  }
+}

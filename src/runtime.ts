@@ -1,0 +1,27 @@
+import { Mutex } from 'async-mutex';
+import type { i18n as I18n } from 'i18next';
+import { createDatabase } from './database/database';
+import { createI18n } from './i18n/createI18n';
+import type { AppServices } from './services/appServices';
+import type { Autosave } from './usecases/autosave/autosave';
+import { createAutosave } from './usecases/autosave/autosave';
+import type { StorageContext } from './usecases/storageContext';
+
+/** All state that outlives a screen. The app and Android's headless task share one. */
+export interface AppRuntime extends StorageContext {
+  i18n: I18n;
+  autosave: Autosave;
+}
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  const storage: StorageContext = {
+    services,
+    database: createDatabase(services.sqliteDriver),
+    mediaLock: new Mutex(),
+  };
+  return {
+    ...storage,
+    i18n: createI18n(services.localeSource.getLanguageTag()),
+    autosave: createAutosave(),
+  };
+}

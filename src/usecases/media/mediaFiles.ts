@@ -1,0 +1,101 @@
+import { v4 as createUuid } from 'uuid';
+import type { SqlExecutor } from '../../database/executor';
+import { StorageFullError } from '../../domain/errors';
+import { getMediaDirectoryName } from '../../repositories/mediaDirectory';
+import {
+  deletePendingDeletions,
+  insertPendingDeletions,
+} from '../../repositories/pendingDeletions';
+import type { FileStore } from '../../services/fileStore';
+import type { StorageContext } from '../storageContext';
+import { attemptDrain } from './drainPendingDeletions';
+import { getParentDirectory, resolveMediaPath } from './mediaDirectory';
+
+/** Leaves room for the database's own writes; free space is only an estimate. */
+const RESERVED_BYTE_COUNT = 20_000_000;
+
+const FILE_EXTENSIONS = { photos: 'jpg', signatures: 'png' } as const;
+
+export interface NewMediaFile {
+  kind: keyof typeof FILE_EXTENSIONS;
+  writeFile(absolutePath: string): Promise<void>;
+  /** Stores `mediaPath` in a row. Returns the media paths that no row refers to any more. */
+  writeRows(transaction: SqlExecutor, mediaPath: string): Promise<string[]>;
+}
+
+/** The bytes that must be freed before `byteCount` more can be written; 0 when they fit. */
+export async function getStorageShortfall(
+  fileStore: FileStore,
+  byteCount: number,
+): Promise<number> {
+  const freeByteCount = await fileStore.getFreeByteCount();
+  return Math.max(0, byteCount + RESERVED_BYTE_COUNT - freeByteCount);
+}
+
+/** Call it before resizing too: the iOS resizer can crash when its write fails. */
+export async function assertFreeStorage(fileStore: FileStore): Promise<void> {
+  const shortfall = await getStorageShortfall(fileStore, 0);
+  if (shortfall > 0) {
+    throw new StorageFullError(`free space is ${shortfall} bytes short`);
+  }
+}
+
+function listForDeletion(
+  executor: SqlExecutor,
+  directoryName: string,
+  mediaPaths: readonly string[],
+): Promise<void> {
+  return insertPendingDeletions(
+    executor,
+    mediaPaths.map(mediaPath => `${directoryName}/${mediaPath}`),
+  );
+}
+
+/**
+ * The file is listed for deletion until the transaction that stores its row,
+ * so a failure or crash at any step leaves both or neither.
+ */
+export function addMediaFile(
+  context: StorageContext,
+  file: NewMediaFile,
+): Promise<void> {
+  const { database, services, mediaLock } = context;
+  const { fileStore } = services;
+  return mediaLock.runExclusive(async () => {
+    await assertFreeStorage(fileStore);
+    const directoryName = await getMediaDirectoryName(database);
+    const mediaPath = `${file.kind}/${createUuid()}.${FILE_EXTENSIONS[file.kind]}`;
+    const storedPath = `${directoryName}/${mediaPath}`;
+    const absolutePath = resolveMediaPath(fileStore, storedPath);
+    try {
+      await insertPendingDeletions(database, [storedPath]);
+      await fileStore.makeDirectory(getParentDirectory(absolutePath));
+      await file.writeFile(absolutePath);
+      if (!(await fileStore.getByteCount(absolutePath))) {
+        throw new StorageFullError(`${mediaPath} is empty after its write`);
+      }
+      await database.runTransaction(async transaction => {
+        const replacedPaths = await file.writeRows(transaction, mediaPath);
+        await listForDeletion(transaction, directoryName, replacedPaths);
+        await deletePendingDeletions(transaction, [storedPath]);
+      });
+    } finally {
+      await attemptDrain(context);
+    }
+  });
+}
+
+/** `deleteRows` runs in a transaction and returns the media paths that no row refers to any more. */
+export function removeMediaFiles(
+  context: StorageContext,
+  deleteRows: (transaction: SqlExecutor) => Promise<string[]>,
+): Promise<void> {
+  return context.mediaLock.runExclusive(async () => {
+    await context.database.runTransaction(async transaction => {
+      const mediaPaths = await deleteRows(transaction);
+      const directoryName = await getMediaDirectoryName(transaction);
+      await listForDeletion(transaction, directoryName, mediaPaths);
+    });
+    await attemptDrain(context);
+  });
+}
