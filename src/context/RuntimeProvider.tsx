@@ -1,4 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -11,11 +12,12 @@ import { invalidateRecords } from './recordQueries';
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // A result lives only as long as its screen, so a form never starts from old values.
       queries: {
         networkMode: 'always',
         retry: false,
-        staleTime: Infinity,
+        refetchOnWindowFocus: false,
+        staleTime: millisecondsInMinute,
+        // A result lives only as long as its screen, so a form never starts from old values.
         gcTime: 0,
       },
       mutations: { networkMode: 'always', gcTime: 0 },

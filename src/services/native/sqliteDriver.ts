@@ -1,6 +1,5 @@
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
-import RNFS from 'react-native-fs';
 import type { ResultSet, SQLiteDatabase } from 'react-native-sqlite-storage';
 import SQLite from 'react-native-sqlite-storage';
 import type { SqliteConnection, SqliteDriver } from '../sqliteDriver';
@@ -40,7 +39,11 @@ function wrapConnection(database: SQLiteDatabase): SqliteConnection {
 }
 
 /** Uses the callback API: the library's promise API resolves even when opening fails. */
-export function createNativeSqliteDriver(): SqliteDriver {
+export function createNativeSqliteDriver(documentDirectory: string): SqliteDriver {
+  const databaseDirectory = documentDirectory.replace(
+    /[^/]+$/,
+    Platform.OS === 'ios' ? 'Library/LocalDatabase' : 'databases',
+  );
   return {
     async open(databaseName) {
       const opening = new Promise<SQLiteDatabase>((resolve, reject) => {
@@ -54,12 +57,6 @@ export function createNativeSqliteDriver(): SqliteDriver {
         await pTimeout(opening, { milliseconds: OPEN_TIMEOUT_MS }),
       );
     },
-    getDatabasePath: databaseName =>
-      Platform.OS === 'ios'
-        ? `${RNFS.LibraryDirectoryPath}/LocalDatabase/${databaseName}`
-        : RNFS.DocumentDirectoryPath.replace(
-            /files$/,
-            `databases/${databaseName}`,
-          ),
+    getDatabasePath: databaseName => `${databaseDirectory}/${databaseName}`,
   };
 }
