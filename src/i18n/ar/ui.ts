@@ -1,1 +1,7 @@
-export const ui = {};
+export const ui = {
+  clearSearch: 'مسح البحث',
+  errorTitle: 'تعذّر التحميل',
+  loading: 'جارٍ التحميل',
+  removeFilter: 'إزالة التصفية: {{label}}',
+  required: 'مطلوب',
+};

@@ -1,1 +1,7 @@
-export const ui = {};
+export const ui = {
+  clearSearch: 'Clear search',
+  errorTitle: 'This could not be loaded',
+  loading: 'Loading',
+  removeFilter: 'Remove filter: {{label}}',
+  required: 'Required',
+};

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { darkTheme } from '../../theme/colors';
+import { radii, spacing, targetSizes } from '../../theme/tokens';
+import { ThemeOverride } from '../../theme/useTheme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { useAnimation } from './useAnimation';
+import { useAnnouncement } from './useAnnouncement';
+
+export interface SnackbarContent {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Snackbar({ message, action }: SnackbarContent) {
+  const rise = useAnimation('rise');
+  useAnnouncement(message);
+  return (
+    <ThemeOverride value={darkTheme}>
+      <Animated.View style={[styles.bar, rise]}>
+        <AppText variant="detail" style={styles.message}>
+          {message}
+        </AppText>
+        {action && <Button variant="link" {...action} />}
+      </Animated.View>
+    </ThemeOverride>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+    minHeight: targetSizes.field,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: darkTheme.colors.surfaceAlt,
+    boxShadow: '0 4px 12px #00000040',
+  },
+  message: { flexGrow: 1, flexBasis: '65%', paddingVertical: spacing.md },
+});

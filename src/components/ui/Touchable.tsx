@@ -1,0 +1,65 @@
+import { useRef } from 'react';
+import type {
+  GestureResponderEvent,
+  PressableProps,
+  StyleProp,
+  ViewStyle,
+} from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A handler that returns a promise blocks further presses until it settles. */
+export type PressHandler = () => unknown;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'onPress' | 'style'
+> {
+  onPress: PressHandler;
+  /** Every press acts, however quick: for toggles, steppers and Undo. */
+  repeatable?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** The base of every control: pressed feedback, and a double tap acts once. */
+export function Touchable({
+  onPress,
+  repeatable = false,
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps) {
+  const isPending = useRef(false);
+  const lastPressAtMs = useRef(-Infinity);
+
+  async function pressOnce(event?: GestureResponderEvent) {
+    const pressAtMs = event?.timeStamp;
+    if (
+      isPending.current ||
+      (pressAtMs && pressAtMs - lastPressAtMs.current < DOUBLE_TAP_INTERVAL_MS)
+    ) {
+      return;
+    }
+    lastPressAtMs.current = pressAtMs ?? -Infinity;
+    isPending.current = true;
+    try {
+      await onPress();
+    } finally {
+      isPending.current = false;
+    }
+  }
+
+  return (
+    <Pressable
+      {...pressableProps}
+      role={role}
+      onPress={event => {
+        void (repeatable ? onPress() : pressOnce(event));
+      }}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
