@@ -7,7 +7,7 @@ export interface ArchiveEntry {
 }
 
 export interface ExtractOptions {
-  /** Extracts only these entries. */
+  /** Extracts only these entries. The phone compares every name with every entry, so keep it short. */
   entryNames?: string[];
   onProgress?: (fraction: number) => void;
 }

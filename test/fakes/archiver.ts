@@ -62,6 +62,9 @@ export function createFakeArchiver(fileStore: FakeFileStore) {
           filter: ({ name }) => selectedNames?.has(name) ?? true,
         }),
       );
+      if (entryNames?.length && entries.length === 0) {
+        throw new Error(`entryNames match no entry of ${archivePath}`);
+      }
       fs.mkdirSync(outputDirectory, { recursive: true });
       for (const [index, [name, bytes]] of entries.entries()) {
         const path = join(outputDirectory, name);

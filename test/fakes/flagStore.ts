@@ -5,6 +5,8 @@ export function createFakeFlagStore() {
   return {
     flags,
     hasFlag: async (name: FlagName) => flags.has(name),
-    setFlag: async (name: FlagName) => void flags.add(name),
+    async setFlag(name: FlagName) {
+      flags.add(name);
+    },
   } satisfies FlagStore & { flags: Set<FlagName> };
 }

@@ -56,7 +56,9 @@ export function createFakeLocationSource(clock: Clock) {
           listener(result);
         }
       });
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
   return locationSource satisfies LocationSource;

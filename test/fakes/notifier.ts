@@ -34,7 +34,9 @@ export function createFakeNotifier() {
           notifier.pressNotification();
         }
       });
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
   };
   return notifier satisfies Notifier;

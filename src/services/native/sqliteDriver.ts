@@ -39,7 +39,9 @@ function wrapConnection(database: SQLiteDatabase): SqliteConnection {
 }
 
 /** Uses the callback API: the library's promise API resolves even when opening fails. */
-export function createNativeSqliteDriver(documentDirectory: string): SqliteDriver {
+export function createNativeSqliteDriver(
+  documentDirectory: string,
+): SqliteDriver {
   const databaseDirectory = documentDirectory.replace(
     /[^/]+$/,
     Platform.OS === 'ios' ? 'Library/LocalDatabase' : 'databases',
