@@ -9,7 +9,7 @@ import {
   parseFileUri,
 } from './phone';
 
-const ASSET_DIRECTORY = join(__'../../../assets');
+const ASSET_DIRECTORY = join(__dirname, '../../../assets');
 
 function describeFile(path: string) {
   const stats = fs.statSync(path);
