@@ -113,7 +113,7 @@ module.exports = [
   },
   {
     rules: {
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-void': 'off',
       'react/react-in-jsx-scope': 'off',
     },
   },

@@ -25,3 +25,18 @@ export function parseOptionalText(fieldSchema: z.ZodNullable<z.ZodString>) {
     .transform(text => text.trim() || null)
     .pipe(fieldSchema);
 }
+
+/** A broken rule other than "required" and "too long"; the catalogs word it under `common.validation`. */
+export type InputMessageKey =
+  | 'notACoordinate'
+  | 'latitudeRange'
+  | 'longitudeRange'
+  | 'coordinatePair'
+  | 'phone'
+  | 'email'
+  | 'staleDays';
+
+/** The argument of zod's `refine` or `context.addIssue`. */
+export function createInputIssue(messageKey: InputMessageKey, path?: string[]) {
+  return { code: 'custom', params: { messageKey }, path } as const;
+}

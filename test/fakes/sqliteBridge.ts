@@ -49,6 +49,11 @@ export function createSqliteBridge(engine, resolvePath) {
       const database = databases.get(name);
       const filePath = resolvePath(name);
       databases.delete(name);
+      try {
+        database.run('ROLLBACK');
+      } catch {
+        // No transaction was open.
+      }
       fs.mkdirSync(path.dirname(filePath), { recursive: true });
       fs.writeFileSync(filePath, database.export());
       database.close();

@@ -49,6 +49,13 @@ export const common = {
   validation: {
     required: 'Fill in this field.',
     tooLong: 'Too long: {{length}} characters. The limit is {{maxLength}}.',
+    notACoordinate: 'Enter decimal degrees, such as 24.7136.',
+    latitudeRange: 'Latitude must be between -90 and 90.',
+    longitudeRange: 'Longitude must be between -180 and 180.',
+    coordinatePair: 'Enter both latitude and longitude, or neither.',
+    phone: 'Enter one phone number, such as +966 50 123 4567.',
+    email: 'Enter one email address, such as name@example.com.',
+    staleDays: 'Enter a whole number of days from {{min}} to {{max}}.',
   },
   errors: {
     storageFull: 'The phone’s storage is full. Free some space and try again.',
