@@ -5,12 +5,15 @@ import { createI18n } from './i18n/createI18n';
 import type { AppServices } from './services/appServices';
 import type { Autosave } from './usecases/autosave/autosave';
 import { createAutosave } from './usecases/autosave/autosave';
+import type { PhotoQueue } from './usecases/photos/photoQueue';
+import { createPhotoQueue } from './usecases/photos/photoQueue';
 import type { StorageContext } from './usecases/storageContext';
 
 /** All state that outlives a screen. The app and Android's headless task share one. */
 export interface AppRuntime extends StorageContext {
   i18n: I18n;
   autosave: Autosave;
+  photoQueue: PhotoQueue;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
@@ -18,10 +21,12 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     services,
     database: createDatabase(services.sqliteDriver),
     mediaLock: new Mutex(),
+    resizeLock: new Mutex(),
   };
   return {
     ...storage,
     i18n: createI18n(services.localeSource.getLanguageTag()),
     autosave: createAutosave(),
+    photoQueue: createPhotoQueue(storage),
   };
 }

@@ -51,6 +51,12 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
     return () => subscription.remove();
   }, [runtime, queryClient]);
 
+  useEffect(
+    () =>
+      runtime.photoQueue.subscribeToSave(() => invalidateRecords(queryClient)),
+    [runtime, queryClient],
+  );
+
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>

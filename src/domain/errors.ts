@@ -34,3 +34,8 @@ export class NewerDatabaseError extends Error {
     );
   }
 }
+
+/** The camera or gallery supplied a file that is missing or is not an image. */
+export class UnreadablePhotoError extends Error {
+  name = 'UnreadablePhotoError';
+}

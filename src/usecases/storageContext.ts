@@ -8,4 +8,6 @@ export interface StorageContext {
   database: Database;
   /** Held by each media add, remove, export, import and launch drain. It is not reentrant. */
   mediaLock: Mutex;
+  /** Held while a photo is resized: Android decodes each one at nearly full size. */
+  resizeLock: Mutex;
 }

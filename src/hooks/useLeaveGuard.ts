@@ -1,0 +1,36 @@
+import type { NavigationAction } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+/** Holds back Back, swipe-back and any other removal of the screen while it has unsaved changes. */
+export function useLeaveGuard(hasUnsavedChanges: boolean) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const isLeavingAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+    } else {
+      setHeldAction(data.action);
+    }
+  });
+
+  return {
+    /** Call it before navigating away after a save or a delete. */
+    allowLeaving() {
+      isLeavingAllowed.current = true;
+    },
+    /** The props of DiscardDialog. */
+    dialog: {
+      visible: heldAction !== null,
+      onKeepEditing: () => setHeldAction(null),
+      onDiscard() {
+        setHeldAction(null);
+        if (heldAction) {
+          navigation.dispatch(heldAction);
+        }
+      },
+    },
+  };
+}

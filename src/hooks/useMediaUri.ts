@@ -1,0 +1,46 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useRuntime } from '../context/RuntimeContext';
+import { getMediaDirectoryName } from '../repositories/mediaDirectory';
+import { resolveMediaPath } from '../usecases/media/mediaDirectory';
+import { getThumbnailUri } from '../usecases/media/thumbnails';
+
+export type MediaUri =
+  | { status: 'ready'; uri: string }
+  /** `unreadable`: the file exists, but its thumbnail could not be built. */
+  | { status: 'loading' | 'missing' | 'unreadable' };
+
+/** Resolves the media path of a row. Files never change, and an import clears the query cache. */
+export function useMediaUri(
+  mediaPath: string,
+  size: 'thumbnail' | 'full',
+): MediaUri {
+  const runtime = useRuntime();
+  const queryClient = useQueryClient();
+  const { fileStore } = runtime.services;
+
+  const { data: uri, error } = useQuery({
+    queryKey: ['mediaUri', mediaPath, size],
+    async queryFn() {
+      const directoryName = await queryClient.ensureQueryData({
+        queryKey: ['mediaDirectoryName'],
+        queryFn: () => getMediaDirectoryName(runtime.database),
+        gcTime: Infinity,
+      });
+      const storedPath = `${directoryName}/${mediaPath}`;
+      return size === 'thumbnail'
+        ? getThumbnailUri(runtime, storedPath)
+        : fileStore.getFileUri(resolveMediaPath(fileStore, storedPath));
+    },
+    // A row that scrolls back into view shows its images at once.
+    gcTime: millisecondsInMinute,
+  });
+
+  if (error) {
+    return { status: 'unreadable' };
+  }
+  if (uri === undefined) {
+    return { status: 'loading' };
+  }
+  return uri === null ? { status: 'missing' } : { status: 'ready', uri };
+}
