@@ -1,5 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { createLinksPlugin } from './server/linksPlugin.mts';
+import { createPdfPlugin } from './server/pdfPlugin.mts';
 import { createWorkletsPlugin } from './server/workletsPlugin.mts';
 
 /** Libraries ship their browser code in `.web.*` files. */
@@ -19,7 +21,10 @@ const PREBUNDLED_MODULES = [
   '@tanstack/react-query',
   'async-mutex',
   'date-fns',
+  'date-fns/constants',
   'date-fns/locale',
+  'date-fns/locale/ar',
+  'date-fns/locale/en-US',
   'i18next',
   'intl-pluralrules',
   'p-timeout',
@@ -40,7 +45,7 @@ const PREBUNDLED_MODULES = [
 
 export default defineConfig(({ mode }) => ({
   root: fileURLToPath(new URL('.', import.meta.url)),
-  plugins: [createWorkletsPlugin()],
+  plugins: [createWorkletsPlugin(), createPdfPlugin(), createLinksPlugin()],
   define: { global: 'globalThis', __DEV__: mode !== 'production' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {
@@ -55,4 +60,12 @@ export default defineConfig(({ mode }) => ({
     },
   },
   server: { host: '127.0.0.1' },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+    // Libraries' "use client" directives mean nothing without server components.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
 }));

@@ -1,0 +1,81 @@
+import type { UnzipFileInfo } from 'fflate';
+import { unzipSync, Zip, ZipPassThrough } from 'fflate';
+import type { Archiver } from '../../src/services/archiver';
+import { getBaseName, getParentPath } from '../storage/paths';
+import type { BrowserFileStore } from './fileStore';
+
+export function createArchiver(fileStore: BrowserFileStore): Archiver {
+  async function readBytes(path: string) {
+    const blob = await fileStore.readBlob(path);
+    return new Uint8Array(await blob.arrayBuffer());
+  }
+
+  async function listSourceFiles(sourcePath: string) {
+    if ((await fileStore.getByteCount(sourcePath)) !== null) {
+      return [{ name: getBaseName(sourcePath), path: sourcePath }];
+    }
+    return fileStore
+      .listFilePaths(sourcePath)
+      .map(path => ({ name: path.slice(sourcePath.length + 1), path }));
+  }
+
+  return {
+    async createArchive(sourcePaths, archivePath) {
+      const files = await Promise.all(sourcePaths.map(listSourceFiles));
+      const chunks: Uint8Array<ArrayBuffer>[] = [];
+      const zip = new Zip((error, chunk) => {
+        if (error) {
+          throw error;
+        }
+        chunks.push(chunk);
+      });
+      // Seeded files share blobs, so each blob is read once.
+      const buffers = new Map<Blob, ArrayBuffer>();
+      for (const { name, path } of files.flat()) {
+        const blob = await fileStore.readBlob(path);
+        const buffer = buffers.get(blob) ?? (await blob.arrayBuffer());
+        buffers.set(blob, buffer);
+        const entry = new ZipPassThrough(name);
+        zip.add(entry);
+        entry.push(new Uint8Array(buffer), true);
+      }
+      zip.end();
+      await fileStore.writeBlob(archivePath, new Blob(chunks));
+    },
+
+    async listEntries(archivePath) {
+      const entries: UnzipFileInfo[] = [];
+      unzipSync(await readBytes(archivePath), {
+        filter(entry) {
+          entries.push(entry);
+          return false;
+        },
+      });
+      return entries.map(({ name, originalSize }) => ({
+        name,
+        byteCount: originalSize,
+        isDirectory: name.endsWith('/'),
+      }));
+    },
+
+    async extractArchive(archivePath, outputDirectory, options = {}) {
+      const selectedNames = options.entryNames && new Set(options.entryNames);
+      const files = Object.entries(
+        unzipSync(await readBytes(archivePath), {
+          filter: ({ name }) =>
+            !name.endsWith('/') && (selectedNames?.has(name) ?? true),
+        }),
+      );
+      await fileStore.makeDirectory(outputDirectory);
+      for (const [index, [name, bytes]] of files.entries()) {
+        if (name.split('/').includes('..')) {
+          throw new Error(`entry ${name} is outside outputDirectory`);
+        }
+        const path = `${outputDirectory}/${name}`;
+        await fileStore.makeDirectory(getParentPath(path));
+        await fileStore.writeBlob(path, new Blob([bytes]));
+        options.onProgress?.((index + 1) / files.length);
+      }
+    },
+  };
+}
