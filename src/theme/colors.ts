@@ -47,7 +47,7 @@ export const lightTheme: Theme = {
     border: '#E1E7EF',
     text: '#1D283A',
     textSecondary: '#344256',
-    textMuted: '#5C6B7F',
+    textMuted: '#58667A',
     onFill: '#FFFFFF',
     scrim: '#0000008C',
   },

@@ -27,7 +27,6 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** Overrides the label colour of a link. */
   tone?: TextTone;
   icon?: IconName;
-  busy?: boolean;
 }
 
 export function Button({
@@ -36,8 +35,6 @@ export function Button({
   size = variant === 'link' ? 'small' : 'medium',
   tone = LABEL_TONES[variant],
   icon,
-  busy = false,
-  disabled,
   style,
   ...touchableProps
 }: ButtonProps) {
@@ -51,9 +48,7 @@ export function Button({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={busy}
       {...touchableProps}
-      disabled={disabled || busy}
       style={[
         styles.button,
         styles[size],
@@ -62,11 +57,10 @@ export function Button({
         buttonLayout === 'footer' && variant === 'primary' && styles.mainAction,
         isCompact && styles.compact,
         canShrink && layout.shrink,
-        disabled && !busy && styles.disabled,
         style,
       ]}
     >
-      {busy ? (
+      {touchableProps.busy ? (
         <Spinner tone={tone} />
       ) : (
         icon && <Icon name={icon} tone={tone} />
@@ -111,5 +105,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   inRow: { flexGrow: 1, paddingHorizontal: spacing.md },
   mainAction: { flexGrow: 3 },
   compact: { flexDirection: 'column', paddingHorizontal: spacing.sm },
-  disabled: { opacity: 0.45 },
 }));

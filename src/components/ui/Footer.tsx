@@ -15,7 +15,7 @@ interface FooterProps {
 }
 
 /** By button count, the screen width below which icons move above their labels. */
-const MIN_INLINE_WIDTHS: Record<number, number> = { 2: 340, 3: 375 };
+const MIN_INLINE_WIDTHS: Record<number, number> = { 2: 310, 3: 375 };
 
 export function Footer({ notice, children }: FooterProps) {
   const styles = useStyles();

@@ -20,7 +20,6 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   variant?: keyof typeof ICON_TONES;
   size?: 'medium' | 'large';
   tone?: TextTone;
-  busy?: boolean;
 }
 
 export function IconButton({
@@ -29,8 +28,6 @@ export function IconButton({
   variant = 'plain',
   size = 'medium',
   tone = ICON_TONES[variant],
-  busy = false,
-  disabled,
   style,
   ...touchableProps
 }: IconButtonProps) {
@@ -38,18 +35,10 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
-      aria-busy={busy}
       {...touchableProps}
-      disabled={disabled || busy}
-      style={[
-        styles.button,
-        styles[size],
-        styles[variant],
-        disabled && !busy && styles.disabled,
-        style,
-      ]}
+      style={[styles.button, styles[size], styles[variant], style]}
     >
-      {busy ? (
+      {touchableProps.busy ? (
         <Spinner tone={tone} />
       ) : (
         <Icon name={icon} size="lg" tone={tone} />
@@ -73,5 +62,4 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  disabled: { opacity: 0.45 },
 }));

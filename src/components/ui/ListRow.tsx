@@ -41,11 +41,7 @@ export function ListRow({
   chevron = Boolean(onPress) && !accessory && !trailing,
   ...touchableProps
 }: ListRowProps) {
-  const mainStyle = [
-    styles.main,
-    Boolean(trailing) && styles.beforeTrailing,
-    touchableProps.disabled && styles.disabled,
-  ];
+  const mainStyle = [styles.main, Boolean(trailing) && styles.beforeTrailing];
   const content = (
     <>
       {icon ? <Icon name={icon} size="lg" tone={tone ?? 'primary'} /> : leading}
@@ -97,5 +93,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingEnd: spacing.sm,
   },
-  disabled: { opacity: 0.45 },
 });

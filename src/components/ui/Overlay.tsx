@@ -67,17 +67,16 @@ export function Overlay({
       onRequestClose={onClose}
     >
       <UnmountListener handlerRef={handleContentUnmount} />
-      <View
-        testID="backdrop"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor }]}
-      />
       <KeyboardAvoidingView
         behavior="padding"
         onAccessibilityEscape={onClose}
-        style={[layout.fill, styles.passThrough]}
+        style={layout.fill}
       >
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor }]}
+        />
         <ButtonLayoutContext value="standalone">
           {visible ? children : lastVisibleChildren.current}
         </ButtonLayoutContext>
@@ -99,7 +98,3 @@ function UnmountListener({
   useEffect(() => () => handlerRef.current(), [handlerRef]);
   return null;
 }
-
-const styles = StyleSheet.create({
-  passThrough: { pointerEvents: 'box-none' },
-});

@@ -17,15 +17,20 @@ export interface TouchableProps extends Omit<
   onPress: PressHandler;
   /** Every press acts, however quick: for toggles, steppers and Undo. */
   repeatable?: boolean;
+  /** Ignores presses without looking disabled. */
+  busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
+/** Measured between event timestamps; a press without one is guarded only while its handler runs. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /** The base of every control: pressed feedback, and a double tap acts once. */
 export function Touchable({
   onPress,
   repeatable = false,
+  busy = false,
+  disabled,
   role = 'button',
   style,
   ...pressableProps
@@ -54,12 +59,21 @@ export function Touchable({
     <Pressable
       {...pressableProps}
       role={role}
+      aria-busy={busy}
+      disabled={disabled || busy}
       onPress={event => {
         void (repeatable ? onPress() : pressOnce(event));
       }}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && !busy && styles.disabled,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});
