@@ -65,7 +65,5 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
     reportCompressedSize: false,
-    // Libraries' "use client" directives mean nothing without server components.
-    rolldownOptions: { checks: { moduleLevelDirective: false } },
   },
 }));

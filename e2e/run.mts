@@ -8,7 +8,7 @@ import { build, preview } from 'vite';
 const CONCURRENCY = 2;
 const VITE_OPTIONS = {
   configFile: 'dev/vite.config.mts',
-  logLevel: 'warn',
+  logLevel: 'error',
 } as const;
 
 async function startServer() {

@@ -1,7 +1,8 @@
 import type { UnzipFileInfo } from 'fflate';
 import { unzipSync, Zip, ZipPassThrough } from 'fflate';
 import type { Archiver } from '../../src/services/archiver';
-import { getBaseName, getParentPath } from '../storage/paths';
+import { getParentDirectory } from '../../src/usecases/media/mediaDirectory';
+import { getBaseName } from '../storage/paths';
 import type { BrowserFileStore } from './fileStore';
 
 export function createArchiver(fileStore: BrowserFileStore): Archiver {
@@ -72,7 +73,7 @@ export function createArchiver(fileStore: BrowserFileStore): Archiver {
           throw new Error(`entry ${name} is outside outputDirectory`);
         }
         const path = `${outputDirectory}/${name}`;
-        await fileStore.makeDirectory(getParentPath(path));
+        await fileStore.makeDirectory(getParentDirectory(path));
         await fileStore.writeBlob(path, new Blob([bytes]));
         options.onProgress?.((index + 1) / files.length);
       }

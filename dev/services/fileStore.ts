@@ -1,7 +1,8 @@
 import { strFromU8, strToU8 } from 'fflate';
 import type { DirectoryEntry, FileStore } from '../../src/services/fileStore';
+import { getParentDirectory } from '../../src/usecases/media/mediaDirectory';
 import type { BlobStore } from '../storage/blobStore';
-import { getBaseName, getParentPath } from '../storage/paths';
+import { getBaseName } from '../storage/paths';
 
 /** Adds the binary access that native code has on a phone. */
 export interface BrowserFileStore extends FileStore {
@@ -61,13 +62,13 @@ export async function openFileStore({
     getFreeByteCount,
     async makeDirectory(path) {
       if (path !== '' && !blobStore.hasKey(`${path}/`)) {
-        await fileStore.makeDirectory(getParentPath(path));
+        await fileStore.makeDirectory(getParentDirectory(path));
         await blobStore.putBlob(`${path}/`, new Blob([]));
       }
     },
     async listDirectory(path) {
       const childKeys = listKeysBelow(path).filter(
-        key => getParentPath(key.replace(/\/$/, '')) === path,
+        key => getParentDirectory(key.replace(/\/$/, '')) === path,
       );
       return (await Promise.all(childKeys.map(describeEntry))).flat();
     },
@@ -94,7 +95,7 @@ export async function openFileStore({
       return stored.blob;
     },
     async writeBlob(path, blob) {
-      if (!blobStore.hasKey(`${getParentPath(path)}/`)) {
+      if (!blobStore.hasKey(`${getParentDirectory(path)}/`)) {
         throw new Error(`the parent directory of path ${path} does not exist`);
       }
       await blobStore.putBlob(path, blob);

@@ -1,7 +1,3 @@
 export function getBaseName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
-
-export function getParentPath(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
-}

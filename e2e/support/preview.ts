@@ -22,9 +22,9 @@ export interface Preview {
   /** The app's own text in the preview's language. */
   t: TFunction;
   /** Restarts the app on the same stored data, with `changes` applied to its URL parameters. */
-  reload(changes?: PreviewQuery): Promise<void>;
+  restartApp(changes?: PreviewQuery): Promise<void>;
   /** Rejects if the page logged a warning or error, threw, or sent a request outside its origin. */
-  close(): Promise<void>;
+  closePreview(): Promise<void>;
 }
 
 /** Opens the app in a new browser with no stored data, in Riyadh's time zone. */
@@ -49,26 +49,26 @@ export async function openPreview({
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const problems = await recordProblems(page, origin);
 
-  async function reload(changes: PreviewQuery = {}) {
+  async function restartApp(changes: PreviewQuery = {}) {
     Object.assign(query, changes);
     const timeout = START_TIMEOUT_MS;
     await page.goto(`${origin}/?${new URLSearchParams(query)}`, { timeout });
     await page.locator('#root > *, #start-error').first().waitFor({ timeout });
   }
 
-  async function close() {
+  async function closePreview() {
     await browser.close();
     assert.deepEqual(problems, []);
   }
 
   try {
-    await reload();
+    await restartApp();
     assert.deepEqual(problems, []);
   } catch (error) {
-    await close();
+    await closePreview();
     throw error;
   }
-  return { page, t: createI18n(query.locale).t, reload, close };
+  return { page, t: createI18n(query.locale).t, restartApp, closePreview };
 }
 
 /** Declares a test that runs `steps` in a preview of its own, and saves a screenshot if they fail. */
@@ -86,7 +86,7 @@ export function testJourney(
       await preview.page.screenshot({ path: `test-results/${fileName}.png` });
       throw error;
     } finally {
-      await preview.close();
+      await preview.closePreview();
     }
   });
 }
