@@ -7,6 +7,7 @@ import { invalidateRecords } from '../context/recordQueries';
 import { useRuntime } from '../context/RuntimeContext';
 import { createInputErrorMap } from '../i18n/describeError';
 import type { AppRuntime } from '../runtime';
+import type { SaveStatus } from '../usecases/autosave/autosave';
 
 interface AutosavedTextOptions<Value> {
   /** Identifies the field across screens, such as `visitNotes:<id>`. */
@@ -54,7 +55,13 @@ export function useAutosavedText<Value>({
 }
 
 /** Whether all typed text is stored. */
-export function useAutosaveStatus() {
+export function useAutosaveStatus(): SaveStatus {
+  return useStore(useRuntime().autosave.state, state => state.status);
+}
+
+/** `error` is null unless the latest write of typed text failed. */
+export function useAutosaveFailure() {
   const { autosave } = useRuntime();
-  return { ...useStore(autosave.state), retry: autosave.flush };
+  const error = useStore(autosave.state, state => state.error);
+  return { error, retry: autosave.flush };
 }

@@ -5,14 +5,16 @@ import { useRef, useState } from 'react';
 /** Holds back Back, swipe-back and any other removal of the screen while it has unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [isAsking, setIsAsking] = useState(false);
+  const heldAction = useRef<NavigationAction>(null);
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else {
-      setHeldAction(data.action);
+      heldAction.current = data.action;
+      setIsAsking(true);
     }
   });
 
@@ -23,12 +25,11 @@ export function useLeaveGuard(hasUnsavedChanges: boolean) {
     },
     /** The props of DiscardDialog. */
     dialog: {
-      visible: heldAction !== null,
-      onKeepEditing: () => setHeldAction(null),
+      visible: isAsking,
+      onClose: () => setIsAsking(false),
       onDiscard() {
-        setHeldAction(null);
-        if (heldAction) {
-          navigation.dispatch(heldAction);
+        if (heldAction.current) {
+          navigation.dispatch(heldAction.current);
         }
       },
     },

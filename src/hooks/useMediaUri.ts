@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useRuntime } from '../context/RuntimeContext';
-import { getMediaDirectoryName } from '../repositories/mediaDirectory';
 import { resolveMediaPath } from '../usecases/media/mediaDirectory';
 import { getThumbnailUri } from '../usecases/media/thumbnails';
+import { createMediaDirectoryQuery } from './useDatabaseStatus';
 
 export type MediaUri =
   | { status: 'ready'; uri: string }
@@ -22,11 +22,7 @@ export function useMediaUri(
   const { data: uri, error } = useQuery({
     queryKey: ['mediaUri', mediaPath, size],
     async queryFn() {
-      const directoryName = await queryClient.ensureQueryData({
-        queryKey: ['mediaDirectoryName'],
-        queryFn: () => getMediaDirectoryName(runtime.database),
-        gcTime: Infinity,
-      });
+      const directoryName = await queryClient.ensureQueryData(createMediaDirectoryQuery(runtime.database));
       const storedPath = `${directoryName}/${mediaPath}`;
       return size === 'thumbnail'
         ? getThumbnailUri(runtime, storedPath)

@@ -78,6 +78,23 @@ export const common = {
     days_many: '{{count}} يومًا',
     days_other: '{{count}} يوم',
   },
+  discard: {
+    title: 'هل تريد تجاهل التعديلات؟',
+    message: 'لم تُحفظ التعديلات التي أجريتها هنا.',
+    confirm: 'تجاهل',
+    cancel: 'متابعة التعديل',
+  },
+  deleted: {
+    title: 'حُذف هذا السجل',
+    message: 'لم يعد موجودًا على هذا الهاتف.',
+    back: 'العودة',
+  },
+  media: { missing: 'الملف مفقود', unreadable: 'تعذّر العرض' },
+  textNotSaved: 'لم يُحفظ النص بعد. {{cause}}',
+  capture: {
+    recovered: 'أُغلق التطبيق أثناء التصوير، واستُعيدت صورتك.',
+    lost: 'أُغلق التطبيق أثناء التصوير. التقط تلك الصورة مرة أخرى.',
+  },
   validation: {
     required: 'أكمل هذا الحقل.',
     tooLong: 'النص أطول من المسموح: عدد الأحرف {{length}} والحد {{maxLength}}.',

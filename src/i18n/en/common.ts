@@ -46,6 +46,23 @@ export const common = {
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  deleted: {
+    title: 'This record was deleted',
+    message: 'It is no longer on this phone.',
+    back: 'Go back',
+  },
+  media: { missing: 'File missing', unreadable: 'No preview' },
+  textNotSaved: 'Your text is not saved yet. {{cause}}',
+  capture: {
+    recovered: 'Jawla closed while the camera was open. Your photo is safe.',
+    lost: 'Jawla closed while the camera was open. Take that photo again.',
+  },
   validation: {
     required: 'Fill in this field.',
     tooLong: 'Too long: {{length}} characters. The limit is {{maxLength}}.',

@@ -1,0 +1,25 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAutosaveAlert } from './useAutosaveAlert';
+import { useStaleReminders } from '../hooks/useStaleReminders';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { TabParams } from './routes';
+import { renderTabBar } from './TabBar';
+import { useLaunchTasks } from './useLaunchTasks';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+/** It stays mounted under every other screen, so the app-wide effects that navigate live here. */
+export function TabNavigator() {
+  useLaunchTasks();
+  useStaleReminders();
+  useAutosaveAlert();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Projects" component={ProjectsScreen} />
+      <Tab.Screen name="People" component={PeopleScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

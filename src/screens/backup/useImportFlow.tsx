@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function useImportFlow(): { startImport: () => unknown; importDialog: ReactNode } {
+  return { startImport: () => undefined, importDialog: null };
+}

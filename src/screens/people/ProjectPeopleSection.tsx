@@ -1,0 +1,3 @@
+export function ProjectPeopleSection(_props: { projectId: string }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Visit } from '../../domain/entities';
+
+export function AttendeesSection(_props: { visit: Visit }) {
+  return null;
+}

@@ -1,0 +1,21 @@
+import { v4 as createUuid } from 'uuid';
+import type { FileStore } from '../services/fileStore';
+
+function getTemporaryRoot(fileStore: FileStore): string {
+  return `${fileStore.cacheDirectory}/temporary`;
+}
+
+/** An empty directory for a report or a backup. It lasts until the next launch, because a receiving app reads a shared file later. */
+export async function createTemporaryDirectory(
+  fileStore: FileStore,
+): Promise<string> {
+  const directory = `${getTemporaryRoot(fileStore)}/${createUuid()}`;
+  await fileStore.makeDirectory(directory);
+  return directory;
+}
+
+export function deleteTemporaryDirectories(
+  fileStore: FileStore,
+): Promise<void> {
+  return fileStore.deletePath(getTemporaryRoot(fileStore));
+}
