@@ -22,7 +22,9 @@ export function useMediaUri(
   const { data: uri, error } = useQuery({
     queryKey: ['mediaUri', mediaPath, size],
     async queryFn() {
-      const directoryName = await queryClient.ensureQueryData(createMediaDirectoryQuery(runtime.database));
+      const directoryName = await queryClient.ensureQueryData(
+        createMediaDirectoryQuery(runtime.database),
+      );
       const storedPath = `${directoryName}/${mediaPath}`;
       return size === 'thumbnail'
         ? getThumbnailUri(runtime, storedPath)

@@ -27,21 +27,33 @@ export function AppNavigator() {
   const { direction } = useLanguage();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer theme={useNavigationTheme()} direction={direction} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      direction={direction}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-<Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
-<Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
-<Stack.Screen name="OpenIssues" component={OpenIssuesScreen} />
-<Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
-<Stack.Screen name="ChecklistEdit" component={ChecklistEditScreen} />
-<Stack.Screen name="VisitTypes" component={VisitTypesScreen} />
-<Stack.Screen name="VisitTypeEdit" component={VisitTypeEditScreen} />
-<Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} options={DRAWING_OPTIONS}/>
-<Stack.Screen name="SignatureCapture" component={SignatureCaptureScreen} options={DRAWING_OPTIONS}/>
-<Stack.Screen name="PersonEdit" component={PersonEditScreen} />
-<Stack.Screen name="LinkPerson" component={LinkPersonScreen} />
-<Stack.Screen name="PreparedBy" component={PreparedByScreen} />
+        <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
+        <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
+        <Stack.Screen name="OpenIssues" component={OpenIssuesScreen} />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="ChecklistEdit" component={ChecklistEditScreen} />
+        <Stack.Screen name="VisitTypes" component={VisitTypesScreen} />
+        <Stack.Screen name="VisitTypeEdit" component={VisitTypeEditScreen} />
+        <Stack.Screen
+          name="PhotoMarkup"
+          component={PhotoMarkupScreen}
+          options={DRAWING_OPTIONS}
+        />
+        <Stack.Screen
+          name="SignatureCapture"
+          component={SignatureCaptureScreen}
+          options={DRAWING_OPTIONS}
+        />
+        <Stack.Screen name="PersonEdit" component={PersonEditScreen} />
+        <Stack.Screen name="LinkPerson" component={LinkPersonScreen} />
+        <Stack.Screen name="PreparedBy" component={PreparedByScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
-export function useImportFlow(): { startImport: () => unknown; importDialog: ReactNode } {
+export function useImportFlow(): {
+  startImport: () => unknown;
+  importDialog: ReactNode;
+} {
   return { startImport: () => undefined, importDialog: null };
 }

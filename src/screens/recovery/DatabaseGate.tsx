@@ -14,7 +14,9 @@ export function DatabaseGate({ children }: { children: ReactNode }) {
   }
   return (
     <Screen insetTop insetBottom>
-      {error && <ErrorState message={describeError(error, t)} onRetry={retry} />}
+      {error && (
+        <ErrorState message={describeError(error, t)} onRetry={retry} />
+      )}
     </Screen>
   );
 }
