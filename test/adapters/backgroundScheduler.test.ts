@@ -52,10 +52,10 @@ test('on iOS, scheduling is unavailable when Background App Refresh is off', asy
 });
 
 describe('on Android', () => {
-  async function runHeadlessTask(task, event) {
+  async function invokeHeadlessTask(task, event) {
     const { services, modules } = startPhone('android');
     services.backgroundScheduler.registerHeadlessTask(task);
-    await modules.RNBackgroundFetch.runHeadlessTask(event);
+    await modules.RNBackgroundFetch.invokeHeadlessTask(event);
     return modules.RNBackgroundFetch;
   }
 
@@ -74,7 +74,7 @@ describe('on Android', () => {
   test('the headless task runs and is finished', async () => {
     const task = jest.fn();
 
-    const { finishedTaskIds } = await runHeadlessTask(task);
+    const { finishedTaskIds } = await invokeHeadlessTask(task);
 
     expect(task).toHaveBeenCalledTimes(1);
     expect(finishedTaskIds).toEqual([FETCH_TASK_ID]);
@@ -83,7 +83,7 @@ describe('on Android', () => {
   test('a headless task that rejects is finished', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
 
-    const { finishedTaskIds } = await runHeadlessTask(failTask);
+    const { finishedTaskIds } = await invokeHeadlessTask(failTask);
 
     expect(finishedTaskIds).toEqual([FETCH_TASK_ID]);
   });
@@ -91,7 +91,9 @@ describe('on Android', () => {
   test('a headless timeout event finishes the task without running it again', async () => {
     const task = jest.fn();
 
-    const { finishedTaskIds } = await runHeadlessTask(task, { timeout: true });
+    const { finishedTaskIds } = await invokeHeadlessTask(task, {
+      timeout: true,
+    });
 
     expect(task).not.toHaveBeenCalled();
     expect(finishedTaskIds).toEqual([FETCH_TASK_ID]);

@@ -18,7 +18,7 @@ export function createFakeBackgroundScheduler() {
 
     runPeriodicTask: (): Promise<void> =>
       runTask('periodicTask', scheduler.periodicTask),
-    runHeadlessTask: (): Promise<void> =>
+    invokeHeadlessTask: (): Promise<void> =>
       runTask('headlessTask', scheduler.headlessTask),
 
     async schedulePeriodicTask(

@@ -19,8 +19,8 @@ export function createBackgroundFetchModule(phone: Phone) {
       phone.emitEvent('fetch', { taskId: FETCH_TASK_ID, timeout });
     },
     /** Android's periodic event after the app was closed. */
-    runHeadlessTask: ({ timeout = false } = {}) =>
-      phone.runHeadlessTask('BackgroundFetch', {
+    invokeHeadlessTask: ({ timeout = false } = {}) =>
+      phone.invokeHeadlessTask('BackgroundFetch', {
         taskId: FETCH_TASK_ID,
         timeout,
       }),

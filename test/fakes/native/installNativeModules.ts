@@ -102,7 +102,7 @@ export function installNativeModules({
         : `${options.rootDirectory}/tmp`,
     emitEvent: (eventName, payload) =>
       DeviceEventEmitter.emit(eventName, payload),
-    runHeadlessTask: (taskName, payload) =>
+    invokeHeadlessTask: (taskName, payload) =>
       headlessTaskProviders.get(taskName)()(payload),
   };
   fs.mkdirSync(phone.temporaryDirectory, { recursive: true });

@@ -39,7 +39,7 @@ export function createNotifeeModule(phone: Phone) {
       if (appState === 'active') {
         phone.emitEvent(EVENT_NAME, event);
       } else if (isAndroid) {
-        await phone.runHeadlessTask(EVENT_NAME, event);
+        await phone.invokeHeadlessTask(EVENT_NAME, event);
       } else {
         phone.emitEvent(IOS_BACKGROUND_EVENT_NAME, event);
       }

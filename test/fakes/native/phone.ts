@@ -10,7 +10,7 @@ export interface Phone {
   temporaryDirectory: string;
   emitEvent(eventName: string, payload: unknown): void;
   /** Runs a task that was passed to AppRegistry.registerHeadlessTask. */
-  runHeadlessTask(taskName: string, payload: unknown): Promise<void>;
+  invokeHeadlessTask(taskName: string, payload: unknown): Promise<void>;
 }
 
 /** NativeEventEmitter requires these of a module that sends events. */
