@@ -1,5 +1,5 @@
 import type { ChecklistItem } from './entities';
-import type { OpenIssue } from './summaries';
+import type { ChecklistEntry, OpenIssue } from './summaries';
 import { normalizeSearchText } from './text';
 
 export type ChecklistSeed = Pick<ChecklistItem, 'label' | 'issueId' | 'note'>;
@@ -34,4 +34,27 @@ export function seedChecklist(
     }
   }
   return seeds;
+}
+
+export interface IssueRemovalEffects {
+  /** Fixed issues that lose their only ticked item. */
+  reopenedCount: number;
+  /** Issues that lose their only item. */
+  removedCount: number;
+}
+
+/** What deleting `entries` does to their issues. They belong to one visit, which holds at most one item of an issue. */
+export function getIssueRemovalEffects(
+  entries: readonly Pick<
+    ChecklistEntry,
+    'done' | 'issueItemCount' | 'issueDoneCount'
+  >[],
+): IssueRemovalEffects {
+  return {
+    reopenedCount: entries.filter(
+      ({ done, issueItemCount, issueDoneCount }) =>
+        done && issueItemCount > 1 && issueDoneCount === 1,
+    ).length,
+    removedCount: entries.filter(entry => entry.issueItemCount === 1).length,
+  };
 }

@@ -61,6 +61,7 @@ export type LinkedPerson = Person & { role: string | null };
 /** A checklist item with the history of its issue; the history is null or 0 when it is not flagged. */
 export type ChecklistEntry = ChecklistItem & {
   issueItemCount: number;
+  issueDoneCount: number;
   firstVisitNumber: number | null;
   /** The lowest-numbered visit that ticked the issue. */
   fixedVisitNumber: number | null;

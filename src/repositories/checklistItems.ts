@@ -17,9 +17,16 @@ export const checklistItemRowSchema = checklistItemSchema.extend({
 
 const entryRowSchema = checklistItemRowSchema.extend({
   issueItemCount: z.int(),
+  issueDoneCount: z.int(),
   firstVisitNumber: z.int().nullable(),
   fixedVisitNumber: z.int().nullable(),
 });
+
+function countIssueItems(condition: string): string {
+  return `(SELECT count(*) FROM checklist_items
+    WHERE project_id = item.project_id AND issue_id = item.issue_id
+      AND issue_id IS NOT NULL AND ${condition})`;
+}
 
 export function listChecklistEntries(
   executor: SqlExecutor,
@@ -29,9 +36,8 @@ export function listChecklistEntries(
     executor,
     entryRowSchema,
     `SELECT item.*,
-       (SELECT count(*) FROM checklist_items
-        WHERE project_id = item.project_id AND issue_id = item.issue_id AND issue_id IS NOT NULL
-       ) AS issue_item_count,
+       ${countIssueItems('1')} AS issue_item_count,
+       ${countIssueItems('done = 1')} AS issue_done_count,
        ${selectFirstVisitNumber()} AS first_visit_number,
        ${selectFirstVisitNumber('copy.done = 1')} AS fixed_visit_number
      FROM checklist_items AS item WHERE visit_id = ? ORDER BY sort_order, item.rowid`,
