@@ -5,6 +5,7 @@ import { name as appName } from './app.json';
 import { App } from './src/App';
 import { createAppRuntime } from './src/runtime';
 import { createNativeServices } from './src/services/native/createNativeServices';
+import { registerBackgroundCheck } from './src/usecases/reminders/registerBackgroundCheck';
 
 // Android can run the headless task and remount the app in one process, so they share a runtime.
 const runtime = createAppRuntime(createNativeServices());
@@ -14,3 +15,4 @@ function Root() {
 }
 
 AppRegistry.registerComponent(appName, () => Root);
+registerBackgroundCheck(runtime);

@@ -14,6 +14,8 @@ export interface AppRuntime extends StorageContext {
   i18n: I18n;
   autosave: Autosave;
   photoQueue: PhotoQueue;
+  /** Keeps a background check and an app-open check from both notifying. */
+  staleCheckLock: Mutex;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
@@ -28,5 +30,6 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     i18n: createI18n(services.localeSource.getLanguageTag()),
     autosave: createAutosave(),
     photoQueue: createPhotoQueue(storage),
+    staleCheckLock: new Mutex(),
   };
 }
