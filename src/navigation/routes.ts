@@ -23,7 +23,11 @@ export type StackParams = {
   PersonEdit: { personId?: string; projectId?: string };
   VisitTypes: undefined;
   /** Without `visitTypeId`, it creates a type, and starts a visit of it in `projectId` when that is given. */
-  VisitTypeEdit: { visitTypeId?: string; projectId?: string };
+  VisitTypeEdit: {
+    visitTypeId?: string;
+    projectId?: string;
+    carriesOverIssues?: boolean;
+  };
   PreparedBy: undefined;
 };
 

@@ -20,3 +20,13 @@ export function insertVisitTypeItems(
 ) {
   return insertRows(executor, table, items);
 }
+
+export async function deleteVisitTypeItems(
+  executor: SqlExecutor,
+  visitTypeId: string,
+) {
+  await executor.execute(
+    'DELETE FROM visit_type_items WHERE visit_type_id = ?',
+    [visitTypeId],
+  );
+}

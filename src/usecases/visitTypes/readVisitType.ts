@@ -1,0 +1,27 @@
+import type { VisitType, VisitTypeItem } from '../../domain/entities';
+import { listVisitTypeItems } from '../../repositories/visitTypeItems';
+import {
+  countVisitsOfType,
+  findVisitType,
+} from '../../repositories/visitTypes';
+import type { StorageContext } from '../storageContext';
+
+export interface VisitTypeDetail extends VisitType {
+  items: VisitTypeItem[];
+  visitCount: number;
+}
+
+/** Resolves to null when the type has been deleted. */
+export async function readVisitType(
+  { database }: StorageContext,
+  visitTypeId: string,
+): Promise<VisitTypeDetail | null> {
+  const visitType = await findVisitType(database, visitTypeId);
+  return (
+    visitType && {
+      ...visitType,
+      items: await listVisitTypeItems(database, visitTypeId),
+      visitCount: await countVisitsOfType(database, visitTypeId),
+    }
+  );
+}
