@@ -49,6 +49,8 @@ export function usePagedRecordQuery<Row>(
   return {
     data: query.data,
     error: query.error,
+    /** `data` still holds the rows of the previous `key`. */
+    isPlaceholderData: query.isPlaceholderData,
     refetch: query.refetch,
     /** For a list's `onEndReached`. */
     loadNextPage() {
