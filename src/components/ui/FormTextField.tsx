@@ -9,15 +9,20 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null | undefined>;
+  /** Hides the error until the field is left or the form submitted: for values that are invalid while half typed. */
+  deferError?: boolean;
 }
 
 /** A `TextField` bound to a form. Move to it with the form's `setFocus(name)`. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  deferError = false,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
+  const isErrorHidden =
+    deferError && !fieldState.isTouched && !formState.isSubmitted;
   return (
     <TextField
       {...fieldProps}
@@ -25,7 +30,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={field.value ?? ''}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={fieldState.error?.message}
+      error={isErrorHidden ? undefined : fieldState.error?.message}
     />
   );
 }
