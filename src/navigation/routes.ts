@@ -20,7 +20,13 @@ export type StackParams = {
   PhotoMarkup: { photoId: string };
   SignatureCapture: { visitId: string };
   /** Without `personId`, it creates a person, and links them to `projectId` when that is given. */
-  PersonEdit: { personId?: string; projectId?: string };
+  PersonEdit: {
+    personId?: string;
+    projectId?: string;
+    /** The search and the kind filter from which a new person's form starts. */
+    searchText?: string;
+    kind?: 'client' | 'contractor' | 'other';
+  };
   VisitTypes: undefined;
   /** Without `visitTypeId`, it creates a type, and starts a visit of it in `projectId` when that is given. */
   VisitTypeEdit: {

@@ -1,1 +1,87 @@
-export const people = {};
+export const people = {
+  add: 'Add person',
+  search: 'Search name, company or phone',
+  showMore: 'Show more ({{hiddenCount}})',
+  filters: {
+    all: 'All',
+    client: 'Clients',
+    contractor: 'Contractors',
+    other: 'Other',
+  },
+  empty: {
+    title: 'No people yet',
+    message:
+      'Add a client or contractor once, then link them to any project and pick them when they sign.',
+  },
+  noResults: {
+    title: 'No people found',
+    message: 'Try another name, company, phone number or email.',
+    filteredMessage: 'Nobody of this kind matches. Try all people.',
+    showAll: 'Show all people',
+    add: 'Add as a new person',
+  },
+  form: {
+    newTitle: 'New person',
+    editTitle: 'Edit person',
+    name: 'Name',
+    kind: 'Kind',
+    company: 'Company',
+    phone: 'Phone',
+    email: 'Email',
+    notes: 'Notes',
+    saveAndLink: 'Save and link',
+    added: '{{name}} was added.',
+    projects: 'Projects',
+    noProjects: 'Not linked to a project. Open a project and tap Link person.',
+  },
+  delete: {
+    action: 'Delete person',
+    title: 'Delete {{name}}?',
+    linked: 'They will be unlinked from {{projects}}.',
+    otherProjects_one: '{{count}} other project',
+    otherProjects_other: '{{count}} other projects',
+    message:
+      'Their contact details will be deleted. Their signatures stay in your visits, as they were signed.',
+  },
+  contact: {
+    phone: {
+      action: 'Call',
+      actionFor: 'Call {{name}}',
+      noApp: 'No phone app available. Dial {{value}} from another phone.',
+      invalid: 'This is not a number that can be called. Edit the phone first.',
+    },
+    email: {
+      action: 'Email',
+      actionFor: 'Email {{name}}',
+      noApp: 'No email app available. Set one up to write to {{value}}.',
+      invalid: 'This is not an email address. Edit the email first.',
+    },
+  },
+  role: {
+    label: 'Role',
+    hint: 'On this project, such as Client engineer.',
+    edit: 'Edit role',
+  },
+  section: {
+    title: 'People',
+    emptyTitle: 'No people linked yet',
+    emptyMessage: 'Link the client and contractors to call them from here.',
+    editPerson: 'Edit person',
+  },
+  link: {
+    title: 'Link person',
+    addNew: 'Add new',
+    linked: 'Linked',
+    confirm: 'Link',
+  },
+  unlink: {
+    action: 'Unlink',
+    title: 'Unlink {{name}}?',
+    message:
+      'They leave this project but stay in People. Their signatures do not change.',
+  },
+  picker: {
+    title: 'Choose a person',
+    emptyMessage: 'Close this list and type the attendee’s name.',
+  },
+};

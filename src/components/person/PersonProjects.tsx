@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { LinkedProject } from '../../domain/directory';
+import { joinDetails } from '../../i18n/bidi';
+import { layout } from '../../theme/layout';
+import { AppText } from '../ui/AppText';
+import { ListRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ExpandableGroup } from './ExpandableGroup';
+
+interface PersonProjectsProps {
+  projects: readonly LinkedProject[];
+  onOpenProject: (projectId: string) => void;
+}
+
+export function PersonProjects({
+  projects,
+  onOpenProject,
+}: PersonProjectsProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.stack}>
+      <SectionHeader
+        title={t('people.form.projects')}
+        detail={projects.length || undefined}
+      />
+      {projects.length === 0 ? (
+        <AppText variant="detail" tone="muted">
+          {t('people.form.noProjects')}
+        </AppText>
+      ) : (
+        <ExpandableGroup
+          items={projects}
+          renderRow={({ id, name, role, status }) => (
+            <ListRow
+              key={id}
+              icon="briefcase-outline"
+              title={name}
+              subtitle={joinDetails([role, t(`common.status.${status}`)])}
+              onPress={() => onOpenProject(id)}
+            />
+          )}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { PersonQuery } from '../domain/directory';
+import type { Person } from '../domain/entities';
+import type { PersonInput } from '../domain/personInput';
+import {
+  countPeople,
+  deletePerson,
+  findPerson,
+  listPeople,
+  updatePerson,
+} from '../repositories/people';
+import { listLinkedProjects } from '../repositories/projectPeople';
+import { createPerson } from '../usecases/people/createPerson';
+import { useRecordMutation } from './useRecordMutation';
+import { usePagedRecordQuery, useRecordQuery } from './useRecordQuery';
+
+export function usePeople(query: PersonQuery) {
+  return usePagedRecordQuery(['people', query], ({ database }, page) =>
+    listPeople(database, query, page),
+  );
+}
+
+export function usePersonCounts() {
+  return useRecordQuery(['personCounts'], ({ database }) =>
+    countPeople(database),
+  );
+}
+
+export function usePersonWithProjects(personId: string) {
+  return useRecordQuery(['person', personId], async ({ database }) => {
+    const person = await findPerson(database, personId);
+    return (
+      person && {
+        person,
+        projects: await listLinkedProjects(database, personId),
+      }
+    );
+  });
+}
+
+export function useCreatePerson(projectId?: string) {
+  return useRecordMutation(
+    (runtime, input: PersonInput) => createPerson(runtime, input, projectId),
+    { refetchType: 'none' },
+  );
+}
+
+export function useUpdatePerson() {
+  return useRecordMutation(
+    ({ database }, person: Person) => updatePerson(database, person),
+    { refetchType: 'none' },
+  );
+}
+
+export function useDeletePerson(personId: string) {
+  return useRecordMutation(({ database }) => deletePerson(database, personId), {
+    refetchType: 'none',
+  });
+}
