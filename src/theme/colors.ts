@@ -93,6 +93,7 @@ export const fixedColors = {
   ink: '#14213D',
   paper: '#FFFFFF',
   paperMuted: '#5C6B7F',
+  paperRule: '#C3CDDB',
   photoBackdrop: '#0B0D12',
   photoOverlay: '#000000B3',
   onPhoto: '#FFFFFF',
