@@ -1,7 +1,8 @@
 import type { SqlExecutor } from '../database/executor';
 import type { Attendance } from '../domain/entities';
 import { attendanceSchema } from '../domain/entities';
-import { insertRows, selectRows } from './rows';
+import { RecordNotFoundError } from '../domain/errors';
+import { insertRows, selectCount, selectRow, selectRows } from './rows';
 
 const table = { name: 'attendances', schema: attendanceSchema };
 
@@ -19,4 +20,38 @@ export function insertAttendances(
   attendances: readonly Attendance[],
 ) {
   return insertRows(executor, table, attendances);
+}
+
+/** Rejects with RecordNotFoundError when the attendance has been deleted. */
+export async function getAttendance(
+  executor: SqlExecutor,
+  attendanceId: string,
+) {
+  const attendance = await selectRow(
+    executor,
+    attendanceSchema,
+    'SELECT * FROM attendances WHERE id = ?',
+    [attendanceId],
+  );
+  if (!attendance) {
+    throw new RecordNotFoundError('attendance', attendanceId);
+  }
+  return attendance;
+}
+
+export function countAttendances(executor: SqlExecutor, visitId: string) {
+  return selectCount(
+    executor,
+    'SELECT count(*) FROM attendances WHERE visit_id = ?',
+    [visitId],
+  );
+}
+
+export async function deleteAttendanceRow(
+  executor: SqlExecutor,
+  attendanceId: string,
+) {
+  await executor.execute('DELETE FROM attendances WHERE id = ?', [
+    attendanceId,
+  ]);
 }

@@ -1,1 +1,26 @@
-export const signatures = {};
+export const signatures = {
+  title: 'إضافة حاضر',
+  directory: 'الدليل',
+  name: 'الاسم',
+  role: 'الصفة',
+  company: 'الشركة',
+  nothingRecorded: 'لا بنود ولا صور بعد',
+  pad: 'لوحة التوقيع',
+  signAbove: 'وقّع فوق الخط',
+  locating: 'جارٍ تحديد الموقع…',
+  locationUnavailable: 'لا إشارة للموقع. يمكن التوقيع بدونه.',
+  locationDenied: 'إذن الموقع غير مفعّل. يمكن التوقيع بدونه.',
+  notSaved: 'لم يُحفظ التوقيع بعد. {{cause}}',
+  discard: 'لم يُضف هذا الحاضر إلى الزيارة بعد.',
+  limitReached: 'اكتملت قائمة الحضور',
+  attendees: 'الحضور',
+  empty: 'لم يوقّع أحد بعد. اضغط «إضافة حاضر» لأخذ توقيع.',
+  signatureOf: 'توقيع {{name}}',
+  locked: 'لا يمكن تعديل التوقيع بعد حفظه.',
+  delete: {
+    action: 'حذف التوقيع',
+    title: 'هل تريد حذف هذا التوقيع؟',
+    message:
+      'سيُحذف توقيع {{name}} من هذه الزيارة ومن تقريرها، ولا يمكن التراجع عن ذلك.',
+  },
+};

@@ -1,1 +1,26 @@
-export const signatures = {};
+export const signatures = {
+  title: 'Add attendee',
+  directory: 'Directory',
+  name: 'Name',
+  role: 'Role',
+  company: 'Company',
+  nothingRecorded: 'No checklist items or photos yet',
+  pad: 'Signature pad',
+  signAbove: 'Sign above',
+  locating: 'Finding your location…',
+  locationUnavailable: 'No location signal. You can still sign.',
+  locationDenied: 'Location is off for Jawla. You can still sign.',
+  notSaved: 'The signature is not saved yet. {{cause}}',
+  discard: 'This attendee has not been added to the visit.',
+  limitReached: 'The attendee list is full',
+  attendees: 'Attendees',
+  empty: 'No one has signed yet. Tap Add attendee to take a signature.',
+  signatureOf: 'Signature of {{name}}',
+  locked: 'A signature cannot be edited.',
+  delete: {
+    action: 'Delete signature',
+    title: 'Delete this signature?',
+    message:
+      '{{name}} will be removed from this visit and its report. This cannot be undone.',
+  },
+};

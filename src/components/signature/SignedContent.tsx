@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import type { VisitSummary } from '../../domain/summaries';
+import { joinDetails } from '../../i18n/bidi';
+import { IconText } from '../ui/IconText';
+
+/** One line that tells the signer what the visit records. */
+export function SignedContent({ visit }: { visit: VisitSummary }) {
+  const { t } = useTranslation();
+  const { doneCount, itemCount, issueCount, photoCount } = visit;
+  const summary = joinDetails([
+    itemCount > 0 && t('common.checklistProgress', { doneCount, itemCount }),
+    issueCount > 0 && t('common.counts.issues', { count: issueCount }),
+    photoCount > 0 && t('common.counts.photos', { count: photoCount }),
+  ]);
+  return (
+    <IconText icon="clipboard-outline">
+      {summary || t('signatures.nothingRecorded')}
+    </IconText>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Coordinates } from './coordinates';
+
+/** An older fix may be from another place. */
+export const MAX_FIX_AGE_MS = 60_000;
+/** How long Confirm waits for a fix before it saves without one. */
+export const FIX_TIMEOUT_MS = 3_000;
+
+export type SignatureFix = Coordinates & {
+  accuracyM: number;
+  measuredAt: Date;
+};
+
+export type SignatureLocation =
+  | { status: 'located'; fix: SignatureFix }
+  | { status: 'locating' | 'denied' | 'unavailable' };
