@@ -2,7 +2,14 @@ import { z } from 'zod';
 import type { SqlExecutor } from '../database/executor';
 import type { Photo } from '../domain/entities';
 import { photoSchema } from '../domain/entities';
-import { createPlaceholders, insertRows, selectRows } from './rows';
+import { RecordNotFoundError } from '../domain/errors';
+import {
+  createPlaceholders,
+  insertRows,
+  selectRow,
+  selectRows,
+  updateRow,
+} from './rows';
 
 const table = {
   name: 'photos',
@@ -43,4 +50,44 @@ export function insertPhotos(
   photos: readonly (Photo & { projectId: string })[],
 ) {
   return insertRows(executor, table, photos);
+}
+
+/** `number` counts from 1 in the order of OLDEST_FIRST. */
+export function findNumberedPhoto(executor: SqlExecutor, photoId: string) {
+  return selectRow(
+    executor,
+    photoSchema.extend({ number: z.int() }),
+    `SELECT photo.*,
+       (SELECT count(*) FROM photos
+        WHERE visit_id = photo.visit_id AND taken_at <= photo.taken_at
+          AND (taken_at < photo.taken_at OR rowid <= photo.rowid)) AS number
+     FROM photos AS photo WHERE id = ?`,
+    [photoId],
+  );
+}
+
+/** Rejects with RecordNotFoundError when the photo has been deleted. */
+export async function getPhoto(executor: SqlExecutor, photoId: string) {
+  const photo = await selectRow(
+    executor,
+    photoSchema,
+    'SELECT * FROM photos WHERE id = ?',
+    [photoId],
+  );
+  if (!photo) {
+    throw new RecordNotFoundError('photo', photoId);
+  }
+  return photo;
+}
+
+export function updatePhoto(
+  executor: SqlExecutor,
+  photoId: string,
+  changes: Pick<Photo, 'markedPath' | 'caption'>,
+) {
+  return updateRow(executor, table, photoId, changes);
+}
+
+export async function deletePhotoRow(executor: SqlExecutor, photoId: string) {
+  await executor.execute('DELETE FROM photos WHERE id = ?', [photoId]);
 }

@@ -1,5 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { StatusBar, StyleSheet } from 'react-native';
+import { MarkupHeader } from '../../components/markup/MarkupHeader';
+import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
+import { useNumberedPhoto } from '../../hooks/usePhotoMarkup';
+import type { ScreenProps } from '../../navigation/routes';
+import { darkTheme, fixedColors } from '../../theme/colors';
+import { ThemeOverride } from '../../theme/useTheme';
+import { MarkupEditor } from './MarkupEditor';
 
-export function PhotoMarkupScreen() {
-  return <Screen />;
+export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>) {
+  const { goBack } = useNavigation();
+  const query = useNumberedPhoto(route.params.photoId);
+  const photo = query.data;
+
+  return (
+    <ThemeOverride value={darkTheme}>
+      <StatusBar barStyle="light-content" />
+      <Screen insetTop style={styles.screen}>
+        {photo ? (
+          // A cached row can precede the current one; the key then starts the editor afresh.
+          <MarkupEditor
+            key={`${photo.markedPath}:${photo.caption}`}
+            photo={photo}
+          />
+        ) : (
+          <>
+            <MarkupHeader onClose={goBack} />
+            <QueryFallback query={query} skeleton={null} onBack={goBack} />
+          </>
+        )}
+      </Screen>
+    </ThemeOverride>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: fixedColors.photoBackdrop },
+});
