@@ -22,3 +22,14 @@ export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
 export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${formatDegrees(lat)}, ${formatDegrees(lng)}`;
 }
+
+/** Android's maps apps centre on the path and drop a pin at `q`. */
+export function buildMapsUrl(
+  { lat, lng }: Coordinates,
+  platform: string,
+): string {
+  const point = `${formatDegrees(lat)},${formatDegrees(lng)}`;
+  return platform === 'ios'
+    ? `https://maps.apple.com/?ll=${point}`
+    : `geo:${point}?q=${point}`;
+}

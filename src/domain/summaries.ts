@@ -4,6 +4,8 @@ import { projectSchema, visitSchema } from './entities';
 
 const count = z.int();
 
+export const TIMELINE_THUMBNAIL_COUNT = 4;
+
 export type ProjectFilter = 'all' | 'stale' | ProjectStatus;
 
 export const projectSummarySchema = projectSchema
@@ -55,6 +57,11 @@ export type ProjectSummary = z.infer<typeof projectSummarySchema> & {
 };
 export type ProjectOverview = z.infer<typeof projectOverviewSchema>;
 export type VisitSummary = z.infer<typeof visitSummarySchema>;
+/** `staleDayCount` is null unless the project is stale. */
+export type ProjectListEntry = ProjectSummary & {
+  staleDayCount: number | null;
+};
+export type TimelineVisit = VisitSummary & { thumbnailPaths: string[] };
 export type OpenIssue = z.infer<typeof openIssueSchema>;
 export type LinkedPerson = Person & { role: string | null };
 

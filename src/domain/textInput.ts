@@ -31,6 +31,8 @@ export type InputMessageKey =
   | 'notACoordinate'
   | 'latitudeRange'
   | 'longitudeRange'
+  | 'latitudeHemisphere'
+  | 'longitudeHemisphere'
   | 'coordinatePair'
   | 'phone'
   | 'email'

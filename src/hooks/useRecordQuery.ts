@@ -10,17 +10,24 @@ import type { PageRange } from '../domain/paging';
 import { PAGE_SIZE } from '../domain/paging';
 import type { AppRuntime } from '../runtime';
 
+interface RecordQueryOptions {
+  enabled?: boolean;
+  /** In milliseconds, for a result that depends on the clock. */
+  refetchInterval?: number;
+}
+
 /** Reads records while the screen is focused. `key` holds everything that `read` depends on. */
 export function useRecordQuery<Data>(
   key: readonly unknown[],
   read: (runtime: AppRuntime) => Promise<Data>,
-  { enabled = true } = {},
+  { enabled = true, refetchInterval }: RecordQueryOptions = {},
 ) {
   const runtime = useRuntime();
   return useQuery({
     queryKey: [RECORDS_KEY, ...key],
     queryFn: () => read(runtime),
     enabled: useIsFocused() && enabled,
+    refetchInterval,
   });
 }
 
@@ -32,7 +39,7 @@ function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {
 export function usePagedRecordQuery<Row>(
   key: readonly unknown[],
   readPage: (runtime: AppRuntime, page: PageRange) => Promise<Row[]>,
-  { enabled = true } = {},
+  { enabled = true, refetchInterval }: RecordQueryOptions = {},
 ) {
   const runtime = useRuntime();
   const query = useInfiniteQuery({
@@ -45,6 +52,7 @@ export function usePagedRecordQuery<Row>(
     select: flattenPages,
     placeholderData: keepPreviousData,
     enabled: useIsFocused() && enabled,
+    refetchInterval,
   });
   return {
     data: query.data,

@@ -138,3 +138,23 @@ export function findProjectOverview(executor: SqlExecutor, projectId: string) {
     [projectId],
   );
 }
+
+const contentCountsSchema = z.object({
+  visits: z.int(),
+  photos: z.int(),
+  signatures: z.int(),
+});
+
+/** What would be deleted with the project; null when it does not exist. */
+export function countProjectContents(executor: SqlExecutor, projectId: string) {
+  return selectRow(
+    executor,
+    contentCountsSchema,
+    `SELECT (SELECT count(*) FROM visits WHERE project_id = p.id) AS visits,
+       (SELECT count(*) FROM photos WHERE project_id = p.id) AS photos,
+       (SELECT count(*) FROM visits CROSS JOIN attendances ON attendances.visit_id = visits.id
+        WHERE visits.project_id = p.id) AS signatures
+     FROM projects AS p WHERE id = ?`,
+    [projectId],
+  );
+}

@@ -69,6 +69,8 @@ export const common = {
     notACoordinate: 'Enter decimal degrees, such as 24.7136.',
     latitudeRange: 'Latitude must be between -90 and 90.',
     longitudeRange: 'Longitude must be between -180 and 180.',
+    latitudeHemisphere: 'Give latitude one direction: N, S or a minus sign.',
+    longitudeHemisphere: 'Give longitude one direction: E, W or a minus sign.',
     coordinatePair: 'Enter both latitude and longitude, or neither.',
     phone: 'Enter one phone number, such as +966 50 123 4567.',
     email: 'Enter one email address, such as name@example.com.',

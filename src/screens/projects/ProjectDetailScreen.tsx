@@ -1,5 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/Button';
+import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
+import { Footer } from '../../components/ui/Footer';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
+import { StackHeader } from '../../components/ui/StackHeader';
+import { useNow } from '../../hooks/useNow';
+import { useProjectDetail } from '../../hooks/useProject';
+import { isolateLtr } from '../../i18n/bidi';
+import type { ScreenProps } from '../../navigation/routes';
+import { ProjectPeopleSection } from '../people/ProjectPeopleSection';
+import { useShareReport } from '../reports/useShareReport';
+import { NewVisitSheet } from '../visitTypes/NewVisitSheet';
+import { ProjectSummarySection } from './ProjectSummarySection';
+import { ProjectTimeline } from './ProjectTimeline';
 
-export function ProjectDetailScreen() {
-  return <Screen />;
+export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
+  const { projectId } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const query = useProjectDetail(projectId);
+  const { shareReport, reportDialog } = useShareReport({ projectId });
+  const [isChoosingType, setIsChoosingType] = useState(false);
+
+  if (!query.data) {
+    return (
+      <Screen insetBottom>
+        <StackHeader
+          title={t('projects.detail.title')}
+          onBack={navigation.goBack}
+        />
+        <QueryFallback
+          query={query}
+          skeleton={<DetailSkeleton />}
+          onBack={navigation.goBack}
+        />
+      </Screen>
+    );
+  }
+
+  const { project, openIssues } = query.data;
+  return (
+    <Screen>
+      <StackHeader
+        title={project.name}
+        subtitle={project.code && isolateLtr(project.code)}
+        onBack={navigation.goBack}
+        actions={
+          <IconButton
+            icon="create-outline"
+            label={t('projects.form.editTitle')}
+            onPress={() => navigation.navigate('ProjectEdit', { projectId })}
+          />
+        }
+      />
+      <ProjectTimeline project={project} now={now}>
+        <ProjectSummarySection
+          project={project}
+          openIssues={openIssues}
+          now={now}
+        />
+        <ProjectPeopleSection projectId={projectId} />
+      </ProjectTimeline>
+      <Footer>
+        <Button
+          icon="add"
+          label={t('projects.detail.newVisit')}
+          onPress={() => setIsChoosingType(true)}
+        />
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label={t('projects.detail.shareReport')}
+          onPress={shareReport}
+        />
+      </Footer>
+      <NewVisitSheet
+        project={project}
+        openIssueCount={openIssues.length}
+        visible={isChoosingType}
+        onClose={() => setIsChoosingType(false)}
+      />
+      {reportDialog}
+    </Screen>
+  );
 }

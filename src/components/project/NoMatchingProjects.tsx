@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import type { ProjectFilter } from '../../domain/summaries';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+interface NoMatchingProjectsProps {
+  filter: ProjectFilter;
+  isSearching: boolean;
+  onShowAll: () => void;
+}
+
+export function NoMatchingProjects({
+  filter,
+  isSearching,
+  onShowAll,
+}: NoMatchingProjectsProps) {
+  const { t } = useTranslation();
+  const showAllButton = (
+    <Button
+      variant="secondary"
+      label={t('projects.list.showAll')}
+      onPress={onShowAll}
+    />
+  );
+
+  if (filter === 'stale' && !isSearching) {
+    return (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="success"
+        title={t('projects.list.noneStale')}
+        message={t('projects.list.noneStaleMessage')}
+      >
+        {showAllButton}
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="search-outline"
+      title={t('projects.list.noResults')}
+      message={t(
+        isSearching
+          ? 'projects.list.noResultsMessage'
+          : 'projects.list.noneWithStatus',
+      )}
+    >
+      {showAllButton}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Coordinates } from '../../domain/coordinates';
+import type { ProjectOverview } from '../../domain/summaries';
+import { formatLocation } from '../../i18n/formatText';
+import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { Icon } from '../ui/Icon';
+import { UserText } from '../ui/UserText';
+import { ProjectDescription } from './ProjectDescription';
+import { ProjectTotals } from './ProjectTotals';
+import { StatusBadge } from './StatusBadge';
+import { WrappingRow } from './WrappingRow';
+
+/** The one-line header may cut a longer name, so the card repeats it in full. */
+const HEADER_NAME_LENGTH = 26;
+
+interface ProjectOverviewCardProps {
+  project: ProjectOverview;
+  now: Date;
+  onOpenMaps: (coordinates: Coordinates) => unknown;
+}
+
+export function ProjectOverviewCard({
+  project,
+  now,
+  onOpenMaps,
+}: ProjectOverviewCardProps) {
+  const { t } = useTranslation();
+  const { name, clientName, description, addressText, lat, lng } = project;
+  const coordinates = lat === null || lng === null ? null : { lat, lng };
+  const showsName = !clientName || name.length > HEADER_NAME_LENGTH;
+
+  const location = (
+    <View style={[layout.row, styles.location]}>
+      <Icon name="location-outline" tone="muted" />
+      <View style={layout.shrink}>
+        {addressText ? (
+          <UserText variant="detail" tone="muted">
+            {addressText}
+          </UserText>
+        ) : null}
+        <AppText variant={addressText ? 'caption' : 'detail'} tone="muted">
+          {coordinates
+            ? formatLocation(coordinates, t)
+            : t('projects.detail.noCoordinates')}
+        </AppText>
+      </View>
+    </View>
+  );
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <View style={layout.fill}>
+          {showsName && <UserText variant="subheading">{name}</UserText>}
+          {clientName ? (
+            <UserText variant={showsName ? 'detail' : 'subheading'}>
+              {clientName}
+            </UserText>
+          ) : null}
+        </View>
+        <StatusBadge status={project.status} />
+      </View>
+      {description ? <ProjectDescription description={description} /> : null}
+      <WrappingRow start={location}>
+        <Button
+          variant="link"
+          label={t('projects.detail.openInMaps')}
+          disabled={!coordinates}
+          onPress={() => coordinates && onOpenMaps(coordinates)}
+        />
+      </WrappingRow>
+      <Divider />
+      <ProjectTotals project={project} now={now} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  // The address wraps within this share before it pushes the button to a second line.
+  location: { flexGrow: 1, flexBasis: '58%' },
+});

@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { TimelineVisit } from '../../domain/summaries';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { TimelineCard } from './TimelineCard';
+
+const MARKER_SIZE = 40;
+
+interface TimelineRowProps {
+  visit: TimelineVisit;
+  now: Date;
+  /** The line that joins the visit numbers ends at the last row. */
+  isLast: boolean;
+  onOpen: (visitId: string) => void;
+}
+
+export const TimelineRow = memo(function TimelineRowContent({
+  visit,
+  now,
+  isLast,
+  onOpen,
+}: TimelineRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.rail}>
+        <View style={styles.marker}>
+          <AppText variant="label" tone="primary" maxFontSizeMultiplier={1.15}>
+            {visit.number}
+          </AppText>
+        </View>
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={styles.content}>
+        <TimelineCard
+          visit={visit}
+          now={now}
+          onPress={() => onOpen(visit.id)}
+        />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, tones }) => ({
+  row: { flexDirection: 'row', gap: spacing.md },
+  rail: { alignItems: 'center' },
+  marker: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+    borderColor: tones.primary.fill,
+    backgroundColor: tones.primary.tint,
+  },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  content: { flex: 1, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,89 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ProjectInfoFields } from '../../components/project/ProjectInfoFields';
+import { Button } from '../../components/ui/Button';
+import { DiscardDialog } from '../../components/ui/DiscardDialog';
+import { Divider } from '../../components/ui/Divider';
+import { Footer } from '../../components/ui/Footer';
+import { FormScrollView } from '../../components/ui/FormScrollView';
+import { InlineError } from '../../components/ui/InlineError';
+import { useSnackbar } from '../../components/ui/SnackbarProvider';
+import {
+  createProjectInput,
+  projectInputSchema,
+} from '../../domain/projectInput';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
+import { useSaveProject } from '../../hooks/useProject';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { describeError } from '../../i18n/describeError';
+import type { StoredProject } from './DeleteProjectButton';
+import { DeleteProjectButton } from './DeleteProjectButton';
+import { ProjectLocationSection } from './ProjectLocationSection';
+
+/** Without `stored`, it creates a project. */
+export function ProjectForm({ stored }: { stored?: StoredProject }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const promptForNotifications = useNotificationPrompt();
+  const form = useSchemaForm(
+    projectInputSchema,
+    createProjectInput(stored?.project),
+  );
+  const { isDirty, errors } = form.formState;
+  const leaveGuard = useLeaveGuard(isDirty);
+  const saving = useSaveProject(stored?.project.id);
+
+  function leaveAfterSave(projectId: string) {
+    leaveGuard.allowLeaving();
+    navigation.dispatch(
+      stored
+        ? StackActions.pop()
+        : StackActions.replace('ProjectDetail', { projectId }),
+    );
+    promptForNotifications();
+  }
+
+  function leaveAfterDelete() {
+    leaveGuard.allowLeaving();
+    navigation.dispatch(StackActions.popToTop());
+    showSnackbar({ message: t('projects.deletion.done') });
+  }
+
+  const submitForm = form.handleSubmit(fields =>
+    saving.mutate(fields, { onSuccess: leaveAfterSave }),
+  );
+
+  const footer = (
+    <Footer
+      notice={
+        <InlineError message={saving.error && describeError(saving.error, t)} />
+      }
+    >
+      <Button
+        icon="checkmark"
+        label={t('common.actions.save')}
+        disabled={Object.keys(errors).length > 0}
+        busy={saving.isPending || saving.isSuccess}
+        onPress={submitForm}
+      />
+    </Footer>
+  );
+
+  return (
+    <>
+      <FormScrollView footer={footer}>
+        <ProjectInfoFields form={form} autoFocus={!stored} />
+        <ProjectLocationSection form={form} />
+        {stored && (
+          <>
+            <Divider />
+            <DeleteProjectButton {...stored} onDeleted={leaveAfterDelete} />
+          </>
+        )}
+      </FormScrollView>
+      <DiscardDialog {...leaveGuard.dialog} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { v4 as createUuid } from 'uuid';
+import { RecordNotFoundError } from '../../domain/errors';
+import type { ProjectFields } from '../../domain/projectInput';
+import {
+  findProject,
+  insertProjects,
+  updateProject,
+} from '../../repositories/projects';
+import type { StorageContext } from '../storageContext';
+
+/** Resolves to the new project's id. */
+export async function createProject(
+  { database, services }: StorageContext,
+  fields: ProjectFields,
+): Promise<string> {
+  const id = createUuid();
+  const now = services.clock.getNow().toISOString();
+  await insertProjects(database, [
+    {
+      ...fields,
+      id,
+      createdAt: now,
+      updatedAt: now,
+      lastVisitAt: null,
+      lastVisitNumber: 0,
+    },
+  ]);
+  return id;
+}
+
+export function editProject(
+  { database, services }: StorageContext,
+  projectId: string,
+  fields: ProjectFields,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    if (!(await findProject(transaction, projectId))) {
+      throw new RecordNotFoundError('project', projectId);
+    }
+    const updatedAt = services.clock.getNow().toISOString();
+    await updateProject(transaction, projectId, { ...fields, updatedAt });
+  });
+}
