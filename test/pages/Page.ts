@@ -53,6 +53,16 @@ export class Page {
     return screen.queryByText(text, { normalizer: normalizeText });
   }
 
+  /** The rows that a virtualized list has read, mounted or not. */
+  countLoadedRows(listTestId) {
+    return screen.getByTestId(listTestId).props.data.length;
+  }
+
+  async scrollToEnd(listTestId) {
+    const list = screen.getByTestId(listTestId);
+    await act(async () => fireEvent(list, 'endReached'));
+  }
+
   async goBack(PageClass) {
     await this.press(this.t('common.actions.back'));
     return this.open(PageClass);

@@ -17,14 +17,18 @@ export async function relaunchApp(device, PageClass = Page) {
   return launchApp(device, PageClass);
 }
 
-/** Launches the app and goes straight to a stack route, for tests of that one screen. */
-export async function launchAtRoute(device, name, params, PageClass = Page) {
-  await launchApp(device);
+export async function navigateToRoute(name, params) {
   const [navigator] = screen.UNSAFE_root.findAll(
     element => element.props.navigation?.dispatch,
   );
   await act(async () =>
     navigator.props.navigation.dispatch(CommonActions.navigate(name, params)),
   );
+}
+
+/** Launches the app and goes straight to a stack route, for tests of that one screen. */
+export async function launchAtRoute(device, name, params, PageClass = Page) {
+  await launchApp(device);
+  await navigateToRoute(name, params);
   return new PageClass(device).waitUntilShown();
 }
