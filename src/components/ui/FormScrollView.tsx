@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
+import type {
+  KeyboardAwareScrollViewProps,
+  KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -13,6 +16,7 @@ import { spacing } from '../../theme/tokens';
 interface FormScrollViewProps extends KeyboardAwareScrollViewProps {
   /** A `Footer`, which rides above the keyboard. */
   footer?: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Keeps the focused field, and the error below it, clear of the keyboard and the footer. */

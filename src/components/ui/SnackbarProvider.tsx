@@ -4,6 +4,7 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useRef,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,7 +16,8 @@ import { useFontScale } from '../../theme/useFontScale';
 import type { SnackbarContent } from './Snackbar';
 import { Snackbar } from './Snackbar';
 
-type ShowSnackbar = (content: SnackbarContent) => void;
+/** Returns a function that hides this snackbar early. */
+type ShowSnackbar = (content: SnackbarContent) => () => void;
 
 const MESSAGE_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 9000;
@@ -41,11 +43,14 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     (SnackbarContent & { id: number }) | null
   >(null);
 
-  const showSnackbar = useCallback<ShowSnackbar>(
-    content =>
-      setCurrent(previous => ({ ...content, id: (previous?.id ?? 0) + 1 })),
-    [],
-  );
+  const lastId = useRef(0);
+
+  const showSnackbar = useCallback<ShowSnackbar>(content => {
+    lastId.current += 1;
+    const id = lastId.current;
+    setCurrent({ ...content, id });
+    return () => setCurrent(shown => (shown?.id === id ? null : shown));
+  }, []);
 
   useEffect(() => {
     if (!current) {
