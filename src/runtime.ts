@@ -16,6 +16,8 @@ export interface AppRuntime extends StorageContext {
   photoQueue: PhotoQueue;
   /** Keeps a background check and an app-open check from both notifying. */
   staleCheckLock: Mutex;
+  /** Held while a report is built: the phones' PDF converters take one document at a time. */
+  reportLock: Mutex;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
@@ -31,5 +33,6 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     autosave: createAutosave(),
     photoQueue: createPhotoQueue(storage),
     staleCheckLock: new Mutex(),
+    reportLock: new Mutex(),
   };
 }
