@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import type { ReportProgress } from '../../domain/report';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { InlineError } from '../ui/InlineError';
+import { ProgressBar } from '../ui/ProgressBar';
+import { AppText } from '../ui/AppText';
+
+interface ReportDialogProps {
+  progress: ReportProgress | null;
+  errorMessage: string | null;
+  onCancel: () => void;
+  onRetry: () => void;
+  onClosed: () => void;
+}
+
+/** Shows progress and failure in one modal, because iOS cannot open a second one while the first closes. */
+export function ReportDialog({
+  progress,
+  errorMessage,
+  onCancel,
+  onRetry,
+  onClosed,
+}: ReportDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Dialog
+      visible={progress !== null || errorMessage !== null}
+      animated={false}
+      title={t(progress ? 'reports.progress.title' : 'reports.errors.title')}
+      onClose={onCancel}
+      onClosed={onClosed}
+      actions={
+        <>
+          <Button
+            variant="secondary"
+            label={t('common.actions.cancel')}
+            onPress={onCancel}
+          />
+          {!progress && (
+            <Button label={t('common.actions.retry')} onPress={onRetry} />
+          )}
+        </>
+      }
+    >
+      {progress && <ProgressStatus progress={progress} />}
+      <InlineError message={errorMessage} />
+    </Dialog>
+  );
+}
+
+function ProgressStatus({ progress }: { progress: ReportProgress }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText tone="secondary">
+        {t(`reports.progress.${progress.step}`, progress)}
+      </AppText>
+      <ProgressBar
+        label={t('reports.progress.title')}
+        progress={
+          progress.step === 'images'
+            ? progress.imageNumber / progress.imageCount
+            : undefined
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+} from '@shopify/react-native-skia';
+
+/**
+ * Scales a base64 image down to `maxSidePx` and keeps its transparency, which a
+ * JPEG would turn black. Returns a base64 PNG, or null when the image is unreadable.
+ */
+export function resizePng(base64: string, maxSidePx: number): string | null {
+  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
+  if (!image) {
+    return null;
+  }
+  const scale = Math.min(
+    1,
+    maxSidePx / Math.max(image.width(), image.height()),
+  );
+  const width = Math.ceil(image.width() * scale);
+  const height = Math.ceil(image.height() * scale);
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) {
+    throw new Error(`Skia could not allocate a ${width}x${height} surface`);
+  }
+  surface
+    .getCanvas()
+    .drawImageRectOptions(
+      image,
+      Skia.XYWHRect(0, 0, image.width(), image.height()),
+      Skia.XYWHRect(0, 0, width, height),
+      FilterMode.Linear,
+      MipmapMode.Linear,
+    );
+  const snapshot = surface.makeImageSnapshot();
+  const png = snapshot.encodeToBase64(ImageFormat.PNG);
+  [snapshot, surface, image].forEach(resource => resource.dispose());
+  return png;
+}

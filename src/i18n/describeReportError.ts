@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next';
+import {
+  PdfConversionError,
+  PdfTimeoutError,
+  ShareSheetError,
+  UnsavedPhotosError,
+  UnsavedTextError,
+} from '../domain/report';
+import { describeError } from './describeError';
+
+export function describeReportError(error: unknown, t: TFunction): string {
+  if (error instanceof UnsavedTextError) {
+    return t('common.textNotSaved', { cause: describeError(error.cause, t) });
+  }
+  if (error instanceof UnsavedPhotosError) {
+    return t('reports.errors.unsavedPhotos', { number: error.visitNumber });
+  }
+  if (error instanceof PdfTimeoutError) {
+    return t('reports.errors.timeout');
+  }
+  if (error instanceof PdfConversionError) {
+    return t('reports.errors.conversion');
+  }
+  if (error instanceof ShareSheetError) {
+    return t('reports.errors.shareSheet');
+  }
+  return describeError(error, t);
+}
