@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { i18n as I18n } from 'i18next';
+import type { StoreApi } from 'zustand/vanilla';
+import { createStore } from 'zustand/vanilla';
 import { createDatabase } from './database/database';
 import { createI18n } from './i18n/createI18n';
 import type { AppServices } from './services/appServices';
@@ -14,6 +16,8 @@ export interface AppRuntime extends StorageContext {
   i18n: I18n;
   autosave: Autosave;
   photoQueue: PhotoQueue;
+  /** Increases when an import has replaced the records, which makes the mounted app start afresh. */
+  importCount: StoreApi<number>;
   /** Keeps a background check and an app-open check from both notifying. */
   staleCheckLock: Mutex;
   /** Held while a report is built: the phones' PDF converters take one document at a time. */
@@ -32,6 +36,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     i18n: createI18n(services.localeSource.getLanguageTag()),
     autosave: createAutosave(),
     photoQueue: createPhotoQueue(storage),
+    importCount: createStore(() => 0),
     staleCheckLock: new Mutex(),
     reportLock: new Mutex(),
   };

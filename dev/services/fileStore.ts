@@ -111,6 +111,9 @@ export async function openFileStore({
       const blob = await fileStore.readBlob(path);
       return encoding === 'utf8' ? blob.text() : encodeBase64(blob);
     },
+    async readFileStart(path, byteCount) {
+      return encodeBase64((await fileStore.readBlob(path)).slice(0, byteCount));
+    },
     async writeFile(path, content, encoding) {
       const part = encoding === 'utf8' ? content : decodeBase64(content);
       await fileStore.writeBlob(path, new Blob([part]));
@@ -119,9 +122,16 @@ export async function openFileStore({
       if (blobStore.hasKey(targetPath)) {
         throw new Error(`targetPath ${targetPath} already exists`);
       }
-      const blob = await fileStore.readBlob(sourcePath);
-      await fileStore.writeBlob(targetPath, blob);
-      await blobStore.deleteBlob(sourcePath);
+      const directoryKeys = listKeysBelow(sourcePath);
+      if (directoryKeys.length === 0) {
+        const blob = await fileStore.readBlob(sourcePath);
+        await fileStore.writeBlob(targetPath, blob);
+      }
+      for (const key of directoryKeys) {
+        const targetKey = targetPath + key.slice(sourcePath.length);
+        await blobStore.putBlob(targetKey, await fileStore.readBlob(key));
+      }
+      await fileStore.deletePath(sourcePath);
     },
     async deletePath(path) {
       // In reverse order, a directory goes after its contents.

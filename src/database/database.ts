@@ -13,6 +13,8 @@ export interface Database extends SqlExecutor {
     work: (transaction: SqlExecutor) => Promise<Result>,
   ): Promise<Result>;
   close(): Promise<void>;
+  /** Closes the connection and holds the queue, so that `work` can move the database's files. */
+  runWhileClosed(work: () => Promise<void>): Promise<void>;
 }
 
 async function enableForeignKeys(connection: SqlExecutor): Promise<void> {
@@ -52,16 +54,19 @@ export function createDatabase(driver: SqliteDriver): Database {
     });
   }
 
+  async function closeConnection(): Promise<void> {
+    const closingConnection = connection;
+    connection = null;
+    await closingConnection?.close();
+  }
+
   return {
     execute: (sql, parameters) =>
       runQueued(executor => executor.execute(sql, parameters)),
     runTransaction: work =>
       runQueued(executor => runInTransaction(executor, work)),
-    close: () =>
-      queue.runExclusive(async () => {
-        const closingConnection = connection;
-        connection = null;
-        await closingConnection?.close();
-      }),
+    close: () => queue.runExclusive(closeConnection),
+    runWhileClosed: work =>
+      queue.runExclusive(() => closeConnection().then(work)),
   };
 }

@@ -24,12 +24,14 @@ export interface FileStore {
   /** A URI that Image and Skia can load, or null when the file is missing. */
   getFileUri(path: string): Promise<string | null>;
   readFile(path: string, encoding: 'utf8' | 'base64'): Promise<string>;
+  /** Reads at most the first `byteCount` bytes, as base64. */
+  readFileStart(path: string, byteCount: number): Promise<string>;
   writeFile(
     path: string,
     content: string,
     encoding: 'utf8' | 'base64',
   ): Promise<void>;
-  /** `targetPath` must not exist: Android overwrites it and iOS rejects. */
+  /** Moves a file or a directory. `targetPath` must not exist: Android overwrites it and iOS rejects. */
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a directory tree; a missing path counts as deleted. */
   deletePath(path: string): Promise<void>;

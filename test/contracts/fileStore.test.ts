@@ -35,6 +35,28 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
     );
   });
 
+  test('the start of a file is read without the rest', async () => {
+    await fileStore.writeFile(`${directory}/a.zip`, 'abcdef', 'utf8');
+
+    expect(await fileStore.readFileStart(`${directory}/a.zip`, 3)).toBe(
+      btoa('abc'),
+    );
+  });
+
+  test('a directory moves with its files', async () => {
+    await fileStore.makeDirectory(`${directory}/old`);
+    await fileStore.writeFile(`${directory}/old/a.jpg`, 'a', 'utf8');
+
+    await fileStore.moveFile(`${directory}/old`, `${directory}/new`);
+
+    expect(await fileStore.listDirectory(directory)).toMatchObject([
+      { name: 'new' },
+    ]);
+    expect(await fileStore.readFile(`${directory}/new/a.jpg`, 'utf8')).toBe(
+      'a',
+    );
+  });
+
   test('a name with URL syntax is a plain name', async () => {
     const name = 'برج #2 100%25?.pdf';
 

@@ -82,6 +82,9 @@ export function createFakeFileStore(rootDirectory: string) {
     async readFile(path: string, encoding: 'utf8' | 'base64') {
       return fs.readFileSync(path, encoding);
     },
+    async readFileStart(path: string, byteCount: number) {
+      return fs.readFileSync(path).toString('base64', 0, byteCount);
+    },
     async writeFile(
       path: string,
       content: string,

@@ -40,6 +40,9 @@ export function createNativeFileStore(): FileStore {
 
     readFile: (path, encoding) => RNFS.readFile(toStreamPath(path), encoding),
 
+    readFileStart: (path, byteCount) =>
+      RNFS.read(toStreamPath(path), byteCount, 0, 'base64'),
+
     async writeFile(path, content, encoding) {
       try {
         await RNFS.writeFile(toStreamPath(path), content, encoding);

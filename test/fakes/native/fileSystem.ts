@@ -78,6 +78,10 @@ export function createFileSystemModule(phone: Phone) {
     async readFile(path: string) {
       return fs.readFileSync(toStreamPath(path), 'base64');
     },
+    async read(path: string, length: number, position: number) {
+      const bytes = fs.readFileSync(toStreamPath(path));
+      return bytes.toString('base64', position, position + length);
+    },
     async writeFile(path: string, base64: string) {
       try {
         fileStore.writeBytes(toStreamPath(path), Buffer.from(base64, 'base64'));

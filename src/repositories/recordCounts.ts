@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { SqlExecutor } from '../database/executor';
+import type { RecordCounts } from '../domain/backupFormat';
+import { selectColumn, selectCount } from './rows';
+
+export async function countStoredRecords(
+  executor: SqlExecutor,
+): Promise<RecordCounts> {
+  const countRows = (tableName: string) =>
+    selectCount(executor, `SELECT count(*) FROM ${tableName}`);
+  return {
+    projects: await countRows('projects'),
+    visits: await countRows('visits'),
+    photos: await countRows('photos'),
+    signatures: await countRows('attendances'),
+    people: await countRows('people'),
+    visitTypes: await countRows('visit_types'),
+  };
+}
+
+/** Signing does not move `updated_at`, so signatures are checked too. */
+export function countVisitsChangedAfter(
+  executor: SqlExecutor,
+  instant: string,
+) {
+  return selectCount(
+    executor,
+    `SELECT count(*) FROM visits
+     WHERE started_at > ? OR updated_at > ?
+       OR id IN (SELECT visit_id FROM attendances WHERE signed_at > ?)`,
+    [instant, instant, instant],
+  );
+}
+
+/** Reads every page of the file. */
+export async function isDatabaseIntact(executor: SqlExecutor) {
+  const [result] = await selectColumn(
+    executor,
+    z.string(),
+    'PRAGMA integrity_check(1)',
+  );
+  return result === 'ok';
+}
