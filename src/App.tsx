@@ -2,15 +2,21 @@ import { AppFrame } from './components/AppFrame';
 import { RuntimeProvider } from './context/RuntimeProvider';
 import { AppNavigator } from './navigation/AppNavigator';
 import type { AppRuntime } from './runtime';
+import { ImportFlowProvider } from './screens/backup/ImportFlowProvider';
 import { DatabaseGate } from './screens/recovery/DatabaseGate';
+import { AppErrorBoundary } from './screens/recovery/errorBoundaries';
 
 export function App({ runtime }: { runtime: AppRuntime }) {
   return (
     <RuntimeProvider runtime={runtime}>
       <AppFrame>
-        <DatabaseGate>
-          <AppNavigator />
-        </DatabaseGate>
+        <AppErrorBoundary>
+          <ImportFlowProvider>
+            <DatabaseGate>
+              <AppNavigator />
+            </DatabaseGate>
+          </ImportFlowProvider>
+        </AppErrorBoundary>
       </AppFrame>
     </RuntimeProvider>
   );

@@ -57,6 +57,12 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
     [runtime, queryClient],
   );
 
+  // An import also changes the media directory, so every cached result is wrong.
+  useEffect(
+    () => runtime.importCount.subscribe(() => queryClient.clear()),
+    [runtime, queryClient],
+  );
+
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>

@@ -24,6 +24,11 @@ export class RecordNotFoundError extends Error {
   }
 }
 
+/** SQLite found the database file corrupt. */
+export class DamagedDatabaseError extends Error {
+  name = 'DamagedDatabaseError';
+}
+
 /** The database was written by a later release. */
 export class NewerDatabaseError extends Error {
   name = 'NewerDatabaseError';

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 import {
+  DamagedDatabaseError,
   RecordNotFoundError,
   StorageFullError,
   VisitLimitError,
@@ -20,6 +21,9 @@ export function describeError(error: unknown, t: TFunction): string {
   }
   if (error instanceof RecordNotFoundError) {
     return t('common.errors.recordNotFound');
+  }
+  if (error instanceof DamagedDatabaseError) {
+    return t('common.errors.damagedDatabase');
   }
   return t('common.errors.unknown');
 }

@@ -9,6 +9,7 @@ import { PhotoMarkupScreen } from '../screens/photos/PhotoMarkupScreen';
 import { PreparedByScreen } from '../screens/settings/PreparedByScreen';
 import { ProjectDetailScreen } from '../screens/projects/ProjectDetailScreen';
 import { ProjectEditScreen } from '../screens/projects/ProjectEditScreen';
+import { renderRouteBoundary } from '../screens/recovery/errorBoundaries';
 import { SignatureCaptureScreen } from '../screens/signatures/SignatureCaptureScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import { VisitTypeEditScreen } from '../screens/visitTypes/VisitTypeEditScreen';
@@ -32,7 +33,10 @@ export function AppNavigator() {
       direction={direction}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenLayout={renderRouteBoundary}
+        screenOptions={{ headerShown: false, animation }}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="ProjectEdit" component={ProjectEditScreen} />
         <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />

@@ -3,6 +3,7 @@ import { useAutosaveAlert } from './useAutosaveAlert';
 import { useStaleReminders } from '../hooks/useStaleReminders';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { renderRouteBoundary } from '../screens/recovery/errorBoundaries';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParams } from './routes';
 import { renderTabBar } from './TabBar';
@@ -16,7 +17,11 @@ export function TabNavigator() {
   useStaleReminders();
   useAutosaveAlert();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenLayout={renderRouteBoundary}
+      screenOptions={{ headerShown: false }}
+      tabBar={renderTabBar}
+    >
       <Tab.Screen name="Projects" component={ProjectsScreen} />
       <Tab.Screen name="People" component={PeopleScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

@@ -78,6 +78,8 @@ export const common = {
   },
   errors: {
     storageFull: 'The phone’s storage is full. Free some space and try again.',
+    damagedDatabase:
+      'Some records on this phone are damaged. Import your latest backup from Settings.',
     recordNotFound: 'This record has been deleted.',
     unknown:
       'Jawla could not use the phone’s storage. Try again, and restart the app if it keeps happening.',

@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
+import { createContext, useContext } from 'react';
 
-export function useImportFlow(): {
-  startImport: () => unknown;
-  importDialog: ReactNode;
-} {
-  return { startImport: () => undefined, importDialog: null };
+interface ImportFlow {
+  startImport: () => void;
+  /** The file chooser is open, or the chosen file is being copied. */
+  isPicking: boolean;
+}
+
+export const ImportFlowContext = createContext<ImportFlow | null>(null);
+
+export function useImportFlow(): ImportFlow & { importDialog: ReactNode } {
+  const importFlow = useContext(ImportFlowContext);
+  if (!importFlow) {
+    throw new Error('useImportFlow requires an ImportFlowProvider ancestor');
+  }
+  return { ...importFlow, importDialog: null };
 }
