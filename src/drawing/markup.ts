@@ -1,25 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { fixedColors, markupColors } from '../theme/colors';
-import type { Point, Size } from './geometry';
+import type { MarkupColor, MarkupStroke, Point } from '../domain/strokes';
+import type { Size } from './geometry';
 import { getBounds } from './geometry';
 import type { Line } from './renderImage';
 import { drawLine, renderImage } from './renderImage';
-import type { StrokeShape } from './strokePaths';
 import { buildStrokePath } from './strokePaths';
-
-export type MarkupColor = keyof typeof markupColors;
-
-export interface MarkupTool {
-  shape: StrokeShape;
-  color: MarkupColor;
-}
-
-/** `points` and `width` are in pixels of the photo. */
-export interface MarkupStroke extends MarkupTool {
-  points: readonly Point[];
-  width: number;
-}
 
 export type PhotoImage =
   | { status: 'ready'; image: SkImage; size: Size }

@@ -1,13 +1,11 @@
 import { ImageFormat } from '@shopify/react-native-skia';
 import { fixedColors } from '../theme/colors';
-import type { Point, Size, ViewTransform } from './geometry';
+import type { Point, SignatureStroke } from '../domain/strokes';
+import type { Size, ViewTransform } from './geometry';
 import { clampNumber, getBounds } from './geometry';
 import type { Line } from './renderImage';
 import { drawLine, renderImage } from './renderImage';
 import { buildStrokePath } from './strokePaths';
-
-/** Points in dp from the top left corner of the pad. */
-export type SignatureStroke = readonly Point[];
 
 export const INK_WIDTH = 3;
 /** Ink stays this far inside the pad and the saved image. */

@@ -1,7 +1,5 @@
-import type { Point } from './geometry';
+import type { Point, StrokeShape } from '../domain/strokes';
 import { getDistance, getMidpoint } from './geometry';
-
-export type StrokeShape = 'pen' | 'arrow' | 'circle';
 
 const EMPTY_PATH = 'M0 0';
 const ARROW_HEAD_ANGLE = Math.PI / 6;

@@ -1,4 +1,5 @@
-import type { Point, Size, ViewTransform } from './geometry';
+import type { Point } from '../domain/strokes';
+import type { Size, ViewTransform } from './geometry';
 import {
   clampNumber,
   getDistance,

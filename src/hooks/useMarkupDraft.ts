@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import type { Photo } from '../domain/entities';
-import type { MarkupStroke } from '../drawing/markup';
-import type { MarkupEdit } from '../drawing/markupHistory';
-import { applyEdits } from '../drawing/markupHistory';
+import type { MarkupEdit, MarkupStroke } from '../domain/strokes';
+import { applyEdits } from '../domain/strokes';
 import { usePhotoImage } from './usePhotoMarkup';
 
 /** The unsaved marks of a photo, and the image that they are drawn on. An image is undefined while it loads. */

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import type { PhotoImage } from '../drawing/markup';
 import { findNumberedPhoto } from '../repositories/photos';
 import { deletePhoto } from '../usecases/markup/deletePhoto';
+import type { PhotoImage } from '../usecases/markup/loadPhotoImage';
 import { loadPhotoImage } from '../usecases/markup/loadPhotoImage';
 import { saveMarkup } from '../usecases/markup/saveMarkup';
 import { useRecordMutation } from './useRecordMutation';

@@ -4,7 +4,7 @@ import type { GestureTouchEvent } from 'react-native-gesture-handler';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import type { Point } from '../../drawing/geometry';
+import type { Point } from '../../domain/strokes';
 import { getDistance } from '../../drawing/geometry';
 import type { TouchPair } from '../../drawing/zoom';
 

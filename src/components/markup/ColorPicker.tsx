@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MarkupColor } from '../../drawing/markup';
+import type { MarkupColor } from '../../domain/strokes';
 import { fixedColors, markupColors } from '../../theme/colors';
 import { radii, targetSizes } from '../../theme/tokens';
 import { Touchable } from '../ui/Touchable';

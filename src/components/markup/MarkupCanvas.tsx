@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { toContentPoint, toSkiaTransform } from '../../drawing/geometry';
-import type { MarkupStroke, MarkupTool } from '../../drawing/markup';
+import type { MarkupStroke, MarkupTool } from '../../domain/strokes';
 import {
   buildMarkupLines,
   getStrokeWidth,

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 import type { Size } from '../../drawing/geometry';
 import { toContentPoint, toSkiaTransform } from '../../drawing/geometry';
-import type { SignatureStroke } from '../../drawing/signature';
+import type { SignatureStroke } from '../../domain/strokes';
 import {
   buildInkLine,
   clampToPad,

@@ -13,7 +13,7 @@ import { InlineError } from '../../components/ui/InlineError';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { captionInputSchema } from '../../domain/captionInput';
 import type { Photo } from '../../domain/entities';
-import type { MarkupTool } from '../../drawing/markup';
+import type { MarkupTool } from '../../domain/strokes';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMarkupDraft } from '../../hooks/useMarkupDraft';
 import { useSaveMarkup } from '../../hooks/usePhotoMarkup';

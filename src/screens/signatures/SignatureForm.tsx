@@ -19,7 +19,7 @@ import {
 } from '../../domain/attendeeInput';
 import type { Person } from '../../domain/entities';
 import type { LinkedPerson, VisitSummary } from '../../domain/summaries';
-import type { SignatureStroke } from '../../drawing/signature';
+import type { SignatureStroke } from '../../domain/strokes';
 import { useAddSignature } from '../../hooks/useAttendances';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

@@ -3,6 +3,8 @@ import { decodePhoto } from '../../drawing/markup';
 import { getMediaDirectory } from '../media/mediaDirectory';
 import type { StorageContext } from '../storageContext';
 
+export type { PhotoImage };
+
 /** Reads the file itself, because Skia's `Data.fromURI` never settles on Android when it cannot. The caller disposes of the image. */
 export async function loadPhotoImage(
   context: StorageContext,

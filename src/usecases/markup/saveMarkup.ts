@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../../database/executor';
 import { UnreadablePhotoError } from '../../domain/errors';
 import { getDisplayPath } from '../../domain/visitRules';
 import { encodeMarkedPhoto } from '../../drawing/markup';
-import type { Markup } from '../../drawing/markupHistory';
+import type { Markup } from '../../domain/strokes';
 import { getPhoto, updatePhoto } from '../../repositories/photos';
 import { markVisitEdited } from '../../repositories/visits';
 import { addMediaFile, removeMediaFiles } from '../media/mediaFiles';

@@ -3,7 +3,7 @@ import type { Attendee } from '../../domain/attendeeInput';
 import { roundCoordinates } from '../../domain/coordinates';
 import type { SignatureFix } from '../../domain/signatureLocation';
 import { assertWithinVisitLimit } from '../../domain/visitRules';
-import type { SignatureStroke } from '../../drawing/signature';
+import type { SignatureStroke } from '../../domain/strokes';
 import { encodeSignature } from '../../drawing/signature';
 import {
   countAttendances,
