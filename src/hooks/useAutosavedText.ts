@@ -35,6 +35,10 @@ export function useAutosavedText<Value>({
   const [error, setError] = useState<string>();
 
   useEffect(() => () => void autosave.flush(), [autosave]);
+  useEffect(
+    () => (error ? autosave.markInvalid(key) : undefined),
+    [autosave, key, error],
+  );
 
   function onChangeText(text: string) {
     const result = schema.safeParse(text, { error: createInputErrorMap(t) });

@@ -25,6 +25,9 @@ export interface Autosave {
   getDraftText(key: string): string | undefined;
   /** Writes every draft now. One that fails is kept; the result says whether all were stored. */
   flush(): Promise<boolean>;
+  /** Records that the field `key` shows text that cannot be stored. Call the result once it no longer does. */
+  markInvalid(key: string): () => void;
+  hasInvalidText(): boolean;
   /** For drafts whose records have been replaced. */
   discardDrafts(): void;
 }
@@ -35,6 +38,7 @@ export function createAutosave(): Autosave {
     error: null,
   }));
   const drafts = new Map<string, Draft>();
+  const invalidKeys = new Set<string>();
   const flushLock = new Mutex();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -76,6 +80,11 @@ export function createAutosave(): Autosave {
       timer = setTimeout(flush, AUTOSAVE_DELAY_MS);
     },
     getDraftText: key => drafts.get(key)?.text,
+    markInvalid(key) {
+      invalidKeys.add(key);
+      return () => void invalidKeys.delete(key);
+    },
+    hasInvalidText: () => invalidKeys.size > 0,
     discardDrafts() {
       clearTimeout(timer);
       drafts.clear();
