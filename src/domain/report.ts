@@ -9,6 +9,11 @@ export class UnsavedTextError extends Error {
   name = 'UnsavedTextError';
 }
 
+/** A field shows text that is over its limit, so a report would lack it. */
+export class InvalidTextError extends Error {
+  name = 'InvalidTextError';
+}
+
 /** Photos of a visit could not be stored, so a report would lack them. */
 export class UnsavedPhotosError extends Error {
   name = 'UnsavedPhotosError';

@@ -4,6 +4,7 @@ import {
   MipmapMode,
   Skia,
 } from '@shopify/react-native-skia';
+import { renderImage } from './renderImage';
 
 /**
  * Scales a base64 image down to `maxSidePx` and keeps its transparency, which a
@@ -20,21 +21,17 @@ export function resizePng(base64: string, maxSidePx: number): string | null {
   );
   const width = Math.ceil(image.width() * scale);
   const height = Math.ceil(image.height() * scale);
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) {
-    throw new Error(`Skia could not allocate a ${width}x${height} surface`);
-  }
-  surface
-    .getCanvas()
-    .drawImageRectOptions(
-      image,
-      Skia.XYWHRect(0, 0, image.width(), image.height()),
-      Skia.XYWHRect(0, 0, width, height),
-      FilterMode.Linear,
-      MipmapMode.Linear,
+  try {
+    return renderImage({ width, height }, { format: ImageFormat.PNG }, canvas =>
+      canvas.drawImageRectOptions(
+        image,
+        Skia.XYWHRect(0, 0, image.width(), image.height()),
+        Skia.XYWHRect(0, 0, width, height),
+        FilterMode.Linear,
+        MipmapMode.Linear,
+      ),
     );
-  const snapshot = surface.makeImageSnapshot();
-  const png = snapshot.encodeToBase64(ImageFormat.PNG);
-  [snapshot, surface, image].forEach(resource => resource.dispose());
-  return png;
+  } finally {
+    image.dispose();
+  }
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import {
+  InvalidTextError,
   PdfConversionError,
   PdfTimeoutError,
   ShareSheetError,
@@ -11,6 +12,9 @@ import { describeError } from './describeError';
 export function describeReportError(error: unknown, t: TFunction): string {
   if (error instanceof UnsavedTextError) {
     return t('common.textNotSaved', { cause: describeError(error.cause, t) });
+  }
+  if (error instanceof InvalidTextError) {
+    return t('reports.errors.invalidText');
   }
   if (error instanceof UnsavedPhotosError) {
     return t('reports.errors.unsavedPhotos', { number: error.visitNumber });

@@ -1,7 +1,8 @@
-import { fixedColors, lightTheme } from '../theme/colors';
+import { lightTheme } from '../theme/colors';
 import type { Html, HtmlValue } from './html';
 import { css } from './html';
 import type { ReportContext } from './reportData';
+import { IMAGE_STYLES, LIST_STYLES } from './sectionStyles';
 
 const { colors, tones } = lightTheme;
 
@@ -140,101 +141,6 @@ const HEADER_STYLES = css`
     flex: 1 1 auto;
     min-width: 22%;
     padding: 0 8px;
-  }
-`;
-
-const LIST_STYLES = css`
-  .issue {
-    margin-top: 8px;
-    padding: 8px 14px;
-    border: 1px solid ${tones.danger.tintBorder};
-    border-radius: 8px;
-    background: ${tones.danger.tint};
-  }
-  .issue.fixed {
-    border-color: ${tones.success.tintBorder};
-    background: ${tones.success.tint};
-  }
-  .list-row {
-    padding: 3px 8px;
-    border-radius: 4px;
-  }
-  .list-row.shaded {
-    background: ${colors.surface};
-  }
-  .visit {
-    margin-bottom: 8px;
-    padding: 9px 14px;
-    border: 1px solid ${colors.border};
-    border-radius: 8px;
-  }
-  .visit .note {
-    margin-top: 4px;
-  }
-`;
-
-/** Frames have fixed heights, so pages break in the same places whether or not an image has decoded. */
-const IMAGE_STYLES = css`
-  .grid {
-    margin: 0 -5px;
-    padding-bottom: 6px;
-  }
-  .cell {
-    padding: 0 5px;
-  }
-  .half {
-    width: 50%;
-  }
-  .third {
-    width: 33.33%;
-  }
-  .quarter {
-    width: 25%;
-  }
-  .frame {
-    display: flex;
-    align-items: center;
-    justify-content: center;
-    height: 212px;
-    margin-bottom: 4px;
-    border-radius: 4px;
-    background: ${colors.surfaceAlt};
-  }
-  .frame img {
-    display: block;
-    width: 100%;
-    height: 100%;
-    object-fit: contain;
-  }
-  .portraits .frame {
-    height: 284px;
-  }
-  .photo-number {
-    flex: none;
-    margin-inline-end: 6px;
-  }
-  .visit .grid {
-    margin-top: 8px;
-    padding-bottom: 0;
-  }
-  .visit .frame {
-    height: 116px;
-  }
-  .signature {
-    padding: 8px 14px;
-    border: 1px solid ${colors.border};
-    border-radius: 8px;
-  }
-  .signature .frame {
-    height: 56px;
-    background: ${fixedColors.paper};
-  }
-  .signature .detail {
-    line-height: 16px;
-  }
-  .missing {
-    border: 1px dashed ${tones.neutral.tintBorder};
-    text-align: center;
   }
 `;
 

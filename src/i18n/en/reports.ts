@@ -45,6 +45,8 @@ export const reports = {
   },
   errors: {
     title: 'The report was not shared',
+    invalidText:
+      'Some text is too long to save, so the report would lack it. Shorten the marked field, then share again.',
     unsavedPhotos:
       'Visit {{number}} has photos that could not be saved, so the report would be incomplete. Retry, or remove them from the visit.',
     timeout:

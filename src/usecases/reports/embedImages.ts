@@ -9,7 +9,7 @@ import type { ReportJob } from './reportJob';
 import { beginStep } from './reportJob';
 
 /** In data URI characters, which are a third more than the images' bytes. */
-export const MAX_TOTAL_URI_LENGTH = 20_000_000;
+const MAX_TOTAL_URI_LENGTH = 20_000_000;
 /** Keeps a 30-photo report, with its fonts, under 6 MB. */
 const MAX_URI_LENGTH = 175_000;
 const MAX_SIDE_PX = 900;
@@ -26,7 +26,7 @@ type ImageEncoder = (
 
 const encodePhoto: ImageEncoder = async (context, path, maxSidePx) => {
   const { fileStore, imageResizer } = context.services;
-  // Android's resizer reports a full disk as it does an unreadable image.
+  // Otherwise a full disk could pass for an unreadable image.
   await assertFreeStorage(fileStore);
   const image = await context.resizeLock
     .runExclusive(() =>

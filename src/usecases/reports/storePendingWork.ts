@@ -1,6 +1,10 @@
 import { StorageFullError } from '../../domain/errors';
 import type { ReportSubject } from '../../domain/report';
-import { UnsavedPhotosError, UnsavedTextError } from '../../domain/report';
+import {
+  InvalidTextError,
+  UnsavedPhotosError,
+  UnsavedTextError,
+} from '../../domain/report';
 import { findVisit } from '../../repositories/visits';
 import type { AppRuntime } from '../../runtime';
 import { waitForPendingWork } from '../waitForPendingWork';
@@ -33,6 +37,9 @@ export async function storePendingWork(
   runtime: AppRuntime,
   subject: ReportSubject,
 ): Promise<void> {
+  if (runtime.autosave.hasInvalidText()) {
+    throw new InvalidTextError('autosave.hasInvalidText returned true');
+  }
   const earlierFailures = await listFailedPhotos(runtime, subject);
   runtime.photoQueue.enqueue(earlierFailures.map(({ photo }) => photo));
 
