@@ -21,44 +21,47 @@ export function PhotoStage({ photoImage, ...canvasProps }: PhotoStageProps) {
   const { t } = useTranslation();
   const { size: viewSize, onLayout } = useViewSize();
 
-  if (!photoImage) {
+  function renderContent() {
+    if (!photoImage) {
+      return <Spinner />;
+    }
+    if (photoImage.status !== 'ready') {
+      return (
+        <EmptyState
+          icon="image-outline"
+          tone="warning"
+          title={t(`photos.${photoImage.status}`)}
+          message={t('photos.restoreHint')}
+        />
+      );
+    }
     return (
-      <View style={styles.loading}>
-        <Spinner />
+      <View
+        accessible
+        role="img"
+        aria-label={t('photos.canvas')}
+        accessibilityHint={t('photos.canvasHint')}
+        accessibilityIgnoresInvertColors
+        style={layout.fill}
+      >
+        {viewSize && (
+          <MarkupCanvas
+            {...canvasProps}
+            image={photoImage.image}
+            viewport={{ imageSize: photoImage.size, viewSize }}
+          />
+        )}
       </View>
     );
   }
-  if (photoImage.status !== 'ready') {
-    return (
-      <EmptyState
-        icon="image-outline"
-        tone="warning"
-        title={t(`photos.${photoImage.status}`)}
-        message={t('photos.restoreHint')}
-      />
-    );
-  }
+
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('photos.canvas')}
-      accessibilityHint={t('photos.canvasHint')}
-      accessibilityIgnoresInvertColors
-      onLayout={onLayout}
-      style={layout.fill}
-    >
-      {viewSize && (
-        <MarkupCanvas
-          {...canvasProps}
-          image={photoImage.image}
-          viewport={{ imageSize: photoImage.size, viewSize }}
-        />
-      )}
+    <View onLayout={onLayout} style={styles.stage}>
+      {renderContent()}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  loading: { flex: 1, justifyContent: 'center' },
+  stage: { flex: 1, justifyContent: 'center' },
 });

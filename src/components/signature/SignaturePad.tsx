@@ -7,7 +7,7 @@ import { AppText } from '../ui/AppText';
 import type { InkCanvasProps } from './InkCanvas';
 import { InkCanvas } from './InkCanvas';
 
-const MIN_HEIGHT = 150;
+const MIN_HEIGHT = 140;
 
 /** White paper with a baseline. It takes the height that its screen has left. */
 export function SignaturePad(inkProps: Omit<InkCanvasProps, 'size'>) {

@@ -9,7 +9,7 @@ export const signatures = {
   signAbove: 'وقّع فوق الخط',
   locating: 'جارٍ تحديد الموقع…',
   locationUnavailable: 'لا إشارة للموقع. يمكن التوقيع بدونه.',
-  locationDenied: 'إذن الموقع غير مفعّل. يمكن التوقيع بدونه.',
+  locationDenied: 'إذن الموقع غير مفعّل',
   notSaved: 'لم يُحفظ التوقيع بعد. {{cause}}',
   discard: 'لم يُضف هذا الحاضر إلى الزيارة بعد.',
   limitReached: 'اكتملت قائمة الحضور',

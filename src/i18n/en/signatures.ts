@@ -9,7 +9,7 @@ export const signatures = {
   signAbove: 'Sign above',
   locating: 'Finding your location…',
   locationUnavailable: 'No location signal. You can still sign.',
-  locationDenied: 'Location is off for Jawla. You can still sign.',
+  locationDenied: 'Location access is off',
   notSaved: 'The signature is not saved yet. {{cause}}',
   discard: 'This attendee has not been added to the visit.',
   limitReached: 'The attendee list is full',
