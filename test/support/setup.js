@@ -1,3 +1,4 @@
+/* global beforeEach */
 require('react-native-reanimated').setUpTests();
 
 jest.mock(
@@ -13,10 +14,8 @@ require('@testing-library/react-native').configure({
   asyncUtilTimeout: 15_000,
 });
 
-// Query results arrive outside any test step, so React is told that they are expected.
-require('@tanstack/react-query').notifyManager.setNotifyFunction(notify => {
-  const wasActEnvironment = global.IS_REACT_ACT_ENVIRONMENT;
+// As on a phone, queries and the photo queue update the screen between test steps.
+// Testing Library still wraps each of its own steps in act().
+beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  global.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
 });
