@@ -20,3 +20,5 @@ jobs:
           node-version: 20
           cache: npm
       - run: .ci/run
+        env:
+          CHROMIUM_PATH: /usr/bin/google-chrome

@@ -39,6 +39,8 @@ export async function seedData(
   await runtime.database.runTransaction(transaction =>
     replaceRecordSet(transaction, seedSet.records),
   );
+  // A phone with projects has already been asked.
+  await runtime.services.flagStore.setFlag('notificationPermissionRequested');
   await blobStore.putBlob(SEEDED_KEY, new Blob([]));
 }
 

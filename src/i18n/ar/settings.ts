@@ -1,1 +1,41 @@
-export const settings = {};
+export const settings = {
+  visits: 'الزيارات',
+  visitTypes: 'أنواع الزيارات',
+  visitTypesHint: 'قوائم التحقق التي تبدأ بها الزيارات',
+  typeCount_zero: 'لا أنواع',
+  typeCount_one: 'نوع واحد',
+  typeCount_two: 'نوعان',
+  typeCount_few: '{{count}} أنواع',
+  typeCount_many: '{{count}} نوعًا',
+  typeCount_other: '{{count}} نوع',
+  preparedBy: 'مُعِدّ التقارير',
+  preparedByHint: 'أضف اسمك إلى التقارير',
+  author: {
+    explanation:
+      'يظهر اسمك واسم شركتك في كل تقرير تشاركه. اتركهما فارغين إن لم ترغب في ذلك.',
+    name: 'الاسم',
+    company: 'الشركة',
+  },
+  reminders: 'التذكيرات',
+  staleDays: 'بحاجة إلى زيارة بعد',
+  daysUnit_zero: 'يوم',
+  daysUnit_one: 'يوم',
+  daysUnit_two: 'يوم',
+  daysUnit_few: 'أيام',
+  daysUnit_many: 'يومًا',
+  daysUnit_other: 'يوم',
+  notifications: 'الإشعارات',
+  notSaved: 'لم يُحفظ هذا التغيير. {{cause}}',
+  permission: {
+    denied: 'الإشعارات متوقفة في إعدادات الهاتف',
+    bannerOnly: 'تظهر التذكيرات في شريط أعلى قائمة المشاريع فقط.',
+    notRequested: 'يحتاج الهاتف إلى إذنك لعرض التذكيرات',
+    allow: 'السماح',
+  },
+  language: 'اللغة',
+  languageNote: 'يتبع التطبيق لغة هاتفك: العربية أو الإنجليزية',
+  privacy: 'بياناتك لك وحدك',
+  privacyNote:
+    'بلا حساب ولا إنترنت ولا تتبّع. لا توجد نسخة أخرى من سجلاتك سوى النسخة الاحتياطية التي تصدّرها.',
+  version: 'جولة {{version}}',
+};
