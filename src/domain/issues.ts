@@ -36,6 +36,51 @@ export function seedChecklist(
   return seeds;
 }
 
+/** The oldest of `openIssues` that has `label` and no item among `visitItems`. */
+export function findIssueToJoin(
+  label: string,
+  openIssues: readonly Pick<OpenIssue, 'issueId' | 'label'>[],
+  visitItems: readonly Pick<ChecklistItem, 'issueId'>[],
+): string | null {
+  const visitIssueIds = new Set(visitItems.map(item => item.issueId));
+  const issue = openIssues.find(
+    candidate =>
+      !visitIssueIds.has(candidate.issueId) && isSameLabel(candidate.label, label),
+  );
+  return issue?.issueId ?? null;
+}
+
+/** An issue that spans visits is part of their history, so it ends only with a tick. */
+export function canUnflag(entry: Pick<ChecklistEntry, 'issueItemCount'>): boolean {
+  return entry.issueItemCount === 1;
+}
+
+export interface IssueStatus {
+  isOpen: boolean;
+  /** The visit that raised an open issue, or that fixed a closed one. */
+  visitNumber: number;
+}
+
+/**
+ * The status of the issue of `entry`, an item of visit `visitNumber`; null when
+ * it is not flagged. `done` is the tick on screen, which can be newer than `entry`.
+ */
+export function getIssueStatus(
+  { firstVisitNumber, fixedVisitNumber }: ChecklistEntry,
+  done: boolean,
+  visitNumber: number,
+): IssueStatus | null {
+  if (firstVisitNumber === null) {
+    return null;
+  }
+  if (fixedVisitNumber !== null && fixedVisitNumber !== visitNumber) {
+    return { isOpen: false, visitNumber: fixedVisitNumber };
+  }
+  return done
+    ? { isOpen: false, visitNumber }
+    : { isOpen: true, visitNumber: firstVisitNumber };
+}
+
 export interface IssueRemovalEffects {
   /** Fixed issues that lose their only ticked item. */
   reopenedCount: number;

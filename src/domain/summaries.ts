@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ChecklistItem, Person, ProjectStatus } from './entities';
+import type { ChecklistItem, Person, Photo, ProjectStatus } from './entities';
 import { projectSchema, visitSchema } from './entities';
 
 const count = z.int();
@@ -73,3 +73,10 @@ export type ChecklistEntry = ChecklistItem & {
   /** The lowest-numbered visit that ticked the issue. */
   fixedVisitNumber: number | null;
 };
+
+export interface VisitDetail {
+  visit: VisitSummary;
+  projectName: string;
+  entries: ChecklistEntry[];
+  photos: Photo[];
+}

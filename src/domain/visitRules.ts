@@ -13,6 +13,10 @@ export function assertWithinVisitLimit(
   }
 }
 
+export function isInFuture(instant: Date, now: Date): boolean {
+  return instant.getTime() > now.getTime();
+}
+
 /** Whether the visit and its report say "Last edited". */
 export function isEditedAfterSignature(
   updatedAt: string,

@@ -1,61 +1,54 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
-import { invalidateRecords } from '../context/recordQueries';
 import { useRuntime } from '../context/RuntimeContext';
+import { useVisitEdits } from '../context/VisitEditsContext';
 import { createInputErrorMap } from '../i18n/describeError';
 import type { AppRuntime } from '../runtime';
 import type { SaveStatus } from '../usecases/autosave/autosave';
+import { useVisitEditWriter } from './useVisitEditWriter';
 
 interface AutosavedTextOptions<Value> {
-  /** Identifies the field across screens, such as `visitNotes:<id>`. */
-  key: string;
-  /** Read once, on mount. */
+  /** The visit or checklist item that the text belongs to. */
+  recordId: string;
+  /** Shown until the user types. */
   storedText: string | null;
   schema: z.ZodType<Value, string>;
-  write(runtime: AppRuntime, value: Value): Promise<void>;
+  write(runtime: AppRuntime, value: Value): Promise<Date>;
 }
 
-/** The props of a text field that is written after a pause, on blur and on unmount. Invalid text is not written. */
+/** The props of a field of Visit Detail that is written after a pause and on blur. Invalid text is kept but not written. */
 export function useAutosavedText<Value>({
-  key,
+  recordId,
   storedText,
   schema,
   write,
 }: AutosavedTextOptions<Value>) {
-  const runtime = useRuntime();
-  const { autosave } = runtime;
-  const queryClient = useQueryClient();
   const { t } = useTranslation();
-  const [value, setValue] = useState(
-    () => autosave.getDraftText(key) ?? storedText ?? '',
-  );
-  const [error, setError] = useState<string>();
-
-  useEffect(() => () => void autosave.flush(), [autosave]);
-  useEffect(
-    () => (error ? autosave.markInvalid(key) : undefined),
-    [autosave, key, error],
-  );
+  const { autosave } = useRuntime();
+  const edits = useVisitEdits();
+  const writeEdit = useVisitEditWriter();
+  const typedText = useStore(edits.state, state => state.texts.get(recordId));
+  const value = typedText?.text ?? storedText ?? '';
+  const { error } = schema.safeParse(value, { error: createInputErrorMap(t) });
 
   function onChangeText(text: string) {
-    const result = schema.safeParse(text, { error: createInputErrorMap(t) });
-    setValue(text);
-    setError(result.error?.issues[0]?.message);
+    const result = schema.safeParse(text);
+    edits.setText(recordId, { text, isValid: result.success });
     if (result.success) {
-      autosave.setDraft(key, {
+      autosave.setDraft(recordId, {
         text,
-        async write() {
-          await write(runtime, result.data);
-          void invalidateRecords(queryClient);
-        },
+        write: () => writeEdit(runtime => write(runtime, result.data)),
       });
     }
   }
 
-  return { value, error, onChangeText, onBlur: () => void autosave.flush() };
+  return {
+    value,
+    error: error?.issues[0]?.message,
+    onChangeText,
+    onBlur: () => void autosave.flush(),
+  };
 }
 
 /** Whether all typed text is stored. */

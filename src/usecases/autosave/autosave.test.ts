@@ -39,7 +39,7 @@ test('a failed write keeps the text', async () => {
   typeText('Crack');
 
   expect(await autosave.flush()).toBe(false);
-  expect(autosave.getDraftText('notes')).toBe('Crack');
+  expect(autosave.getDraftTexts().get('notes')).toBe('Crack');
 });
 
 test('the status goes from saving to failed, and to saved after a retry', async () => {

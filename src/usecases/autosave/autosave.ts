@@ -22,7 +22,8 @@ export interface Autosave {
   state: StoreApi<AutosaveState>;
   /** Replaces the draft of the field `key`, and writes it once typing pauses. */
   setDraft(key: string, draft: Draft): void;
-  getDraftText(key: string): string | undefined;
+  /** The text of each draft that is not stored yet, by key. */
+  getDraftTexts(): Map<string, string>;
   /** Writes every draft now. One that fails is kept; the result says whether all were stored. */
   flush(): Promise<boolean>;
   /** Records that the field `key` shows text that cannot be stored. Call the result once it no longer does. */
@@ -79,12 +80,12 @@ export function createAutosave(): Autosave {
       clearTimeout(timer);
       timer = setTimeout(flush, AUTOSAVE_DELAY_MS);
     },
-    getDraftText: key => drafts.get(key)?.text,
     markInvalid(key) {
       invalidKeys.add(key);
       return () => void invalidKeys.delete(key);
     },
     hasInvalidText: () => invalidKeys.size > 0,
+    getDraftTexts: () => new Map([...drafts].map(([key, { text }]) => [key, text])),
     discardDrafts() {
       clearTimeout(timer);
       drafts.clear();

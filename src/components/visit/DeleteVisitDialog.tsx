@@ -1,0 +1,62 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import type { IssueRemovalEffects } from '../../domain/issues';
+import type { VisitSummary } from '../../domain/summaries';
+import { formatList } from '../../i18n/formatText';
+import { Banner } from '../ui/Banner';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import type { OverlayProps } from '../ui/Overlay';
+
+interface DeleteVisitDialogProps extends OverlayProps {
+  visit: VisitSummary;
+  issueEffects: IssueRemovalEffects;
+  busy: boolean;
+  error: string | null;
+  onConfirm: () => void;
+}
+
+function describeDeletion(visit: VisitSummary, t: TFunction): string {
+  const counts = [
+    ['checklistItems', visit.itemCount],
+    ['photos', visit.photoCount],
+    ['signatures', visit.attendeeCount],
+  ] as const;
+  const contents = counts
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => t(`common.counts.${name}`, { count }));
+  return t('visits.delete.message', {
+    contents: formatList([t('visits.delete.notes'), ...contents], t),
+  });
+}
+
+export function DeleteVisitDialog({
+  visit,
+  issueEffects: { reopenedCount, removedCount },
+  ...dialogProps
+}: DeleteVisitDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      destructive
+      title={t('visits.delete.title', { number: visit.number })}
+      message={describeDeletion(visit, t)}
+      confirmLabel={t('common.actions.delete')}
+    >
+      {reopenedCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="flag"
+          title={t('visits.delete.reopenedIssues', { count: reopenedCount })}
+        />
+      )}
+      {removedCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="flag"
+          title={t('visits.delete.removedIssues', { count: removedCount })}
+        />
+      )}
+    </ConfirmDialog>
+  );
+}
