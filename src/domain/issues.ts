@@ -45,13 +45,16 @@ export function findIssueToJoin(
   const visitIssueIds = new Set(visitItems.map(item => item.issueId));
   const issue = openIssues.find(
     candidate =>
-      !visitIssueIds.has(candidate.issueId) && isSameLabel(candidate.label, label),
+      !visitIssueIds.has(candidate.issueId) &&
+      isSameLabel(candidate.label, label),
   );
   return issue?.issueId ?? null;
 }
 
 /** An issue that spans visits is part of their history, so it ends only with a tick. */
-export function canUnflag(entry: Pick<ChecklistEntry, 'issueItemCount'>): boolean {
+export function canUnflag(
+  entry: Pick<ChecklistEntry, 'issueItemCount'>,
+): boolean {
   return entry.issueItemCount === 1;
 }
 

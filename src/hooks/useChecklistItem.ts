@@ -3,9 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useVisitEdits } from '../context/VisitEditsContext';
 import type { ChecklistEntry } from '../domain/summaries';
-import { itemLabelInputSchema, itemNoteInputSchema } from '../domain/visitInput';
+import {
+  itemLabelInputSchema,
+  itemNoteInputSchema,
+} from '../domain/visitInput';
 import { createInputErrorMap, describeError } from '../i18n/describeError';
-import { appendItem, setItemDone, setItemNote } from '../usecases/checklist/checklistItems';
+import {
+  appendItem,
+  setItemDone,
+  setItemNote,
+} from '../usecases/checklist/checklistItems';
 import { flagItem, unflagItem } from '../usecases/checklist/flagItem';
 import { isItemDone } from '../usecases/visits/visitEdits';
 import { useAutosavedText } from './useAutosavedText';
@@ -21,13 +28,22 @@ export function useDoneCount(entries: readonly ChecklistEntry[]): number {
 }
 
 /** One row's tick and flag. `onError` is told of each write that fails. */
-export function useChecklistItem(entry: ChecklistEntry, onError: (error: unknown) => void) {
+export function useChecklistItem(
+  entry: ChecklistEntry,
+  onError: (error: unknown) => void,
+) {
   const edits = useVisitEdits();
   const writeEdit = useVisitEditWriter();
   const done = useStore(edits.state, state => isItemDone(state, entry));
-  const hasTypedNote = useStore(edits.state, state => Boolean(state.texts.get(entry.id)?.text));
+  const hasTypedNote = useStore(edits.state, state =>
+    Boolean(state.texts.get(entry.id)?.text),
+  );
 
-  function writeItem(nextDone: boolean, write: VisitWrite, reloadsVisit: boolean) {
+  function writeItem(
+    nextDone: boolean,
+    write: VisitWrite,
+    reloadsVisit: boolean,
+  ) {
     return edits.writeTick(entry, nextDone, () =>
       writeEdit(write, { reloadsVisit }).catch(error => {
         onError(error);
@@ -72,7 +88,9 @@ export function useNewItem(visitId: string) {
   const { mutateAsync } = useRecordMutation((runtime, label: string) =>
     appendItem(runtime, visitId, label),
   );
-  const result = itemLabelInputSchema.safeParse(value, { error: createInputErrorMap(t) });
+  const result = itemLabelInputSchema.safeParse(value, {
+    error: createInputErrorMap(t),
+  });
   const isBlank = value.trim() === '';
 
   function onChangeText(newItemLabel: string) {

@@ -27,10 +27,16 @@ export function useVisitNotes({ id, notes }: Visit) {
 }
 
 /** The time of the latest edit when it came after a signature, otherwise null. */
-export function useEditTimeAfterSignature({ updatedAt, firstSignedAt }: VisitSummary) {
+export function useEditTimeAfterSignature({
+  updatedAt,
+  firstSignedAt,
+}: VisitSummary) {
   return useStore(useVisitEdits().state, ({ editedAt }) => {
-    const latestEditAt = editedAt && editedAt > updatedAt ? editedAt : updatedAt;
-    return isEditedAfterSignature(latestEditAt, firstSignedAt) ? latestEditAt : null;
+    const latestEditAt =
+      editedAt && editedAt > updatedAt ? editedAt : updatedAt;
+    return isEditedAfterSignature(latestEditAt, firstSignedAt)
+      ? latestEditAt
+      : null;
   });
 }
 

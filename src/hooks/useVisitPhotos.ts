@@ -12,7 +12,9 @@ export type PhotoSource = 'camera' | 'gallery';
 export function useQueuedPhotos(visitId: string): QueuedPhoto[] {
   return useStore(
     useRuntime().photoQueue.state,
-    useShallow(({ photos }) => photos.filter(photo => photo.visitId === visitId)),
+    useShallow(({ photos }) =>
+      photos.filter(photo => photo.visitId === visitId),
+    ),
   );
 }
 

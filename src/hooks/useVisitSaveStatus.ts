@@ -10,14 +10,19 @@ import { useAutosaveFailure, useAutosaveStatus } from './useAutosavedText';
 import { useQueuedPhotos } from './useVisitPhotos';
 
 /** The note of an item that has since been removed does not count. */
-function hasInvalidText({ texts }: VisitEditsState, { visit, entries }: VisitDetail): boolean {
+function hasInvalidText(
+  { texts }: VisitEditsState,
+  { visit, entries }: VisitDetail,
+): boolean {
   return [visit, ...entries].some(({ id }) => texts.get(id)?.isValid === false);
 }
 
 /** Covers the visit's text, ticks and photos. */
 export function useVisitSaveStatus(detail: VisitDetail): SaveStatus {
   const textStatus = useAutosaveStatus();
-  const photoStatuses = useQueuedPhotos(detail.visit.id).map(photo => photo.status);
+  const photoStatuses = useQueuedPhotos(detail.visit.id).map(
+    photo => photo.status,
+  );
   const editStatus = useStore(useVisitEdits().state, (state): SaveStatus => {
     if (hasInvalidText(state, detail) || listTickFailures(state).length > 0) {
       return 'failed';
@@ -37,7 +42,10 @@ export function useVisitSaveStatus(detail: VisitDetail): SaveStatus {
 export function useVisitSaveFailure() {
   const edits = useVisitEdits();
   const textFailure = useAutosaveFailure();
-  const tickError = useStore(edits.state, state => listTickFailures(state)[0]?.error ?? null);
+  const tickError = useStore(
+    edits.state,
+    state => listTickFailures(state)[0]?.error ?? null,
+  );
   return {
     error: tickError ?? textFailure.error,
     retry: () => Promise.all([edits.retryTicks(), textFailure.retry()]),
@@ -45,7 +53,9 @@ export function useVisitSaveFailure() {
 }
 
 /** Text that leaving the screen would lose: an over-limit note, or the label of an item not yet added. */
-export function useUnstoredText(detail: VisitDetail): 'tooLong' | 'newItem' | null {
+export function useUnstoredText(
+  detail: VisitDetail,
+): 'tooLong' | 'newItem' | null {
   const { autosave } = useRuntime();
   const visitId = detail.visit.id;
   const unstoredText = useStore(useVisitEdits().state, state => {
@@ -57,7 +67,8 @@ export function useUnstoredText(detail: VisitDetail): 'tooLong' | 'newItem' | nu
 
   // Reports check this mark. It is set for the screen, because a row can unmount.
   useEffect(
-    () => (unstoredText === 'tooLong' ? autosave.markInvalid(visitId) : undefined),
+    () =>
+      unstoredText === 'tooLong' ? autosave.markInvalid(visitId) : undefined,
     [autosave, unstoredText, visitId],
   );
   return unstoredText;

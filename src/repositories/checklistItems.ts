@@ -4,7 +4,7 @@ import type { ChecklistItem } from '../domain/entities';
 import { checklistItemSchema } from '../domain/entities';
 import type { ChecklistEntry } from '../domain/summaries';
 import { selectFirstVisitNumber } from './issues';
-import { booleanColumn, insertRows, selectRows } from './rows';
+import { booleanColumn, insertRows, selectRows, updateRow } from './rows';
 
 const table = {
   name: 'checklist_items',
@@ -50,4 +50,12 @@ export function insertChecklistItems(
   items: readonly (ChecklistItem & { projectId: string })[],
 ) {
   return insertRows(executor, table, items);
+}
+
+export function updateChecklistItem(
+  executor: SqlExecutor,
+  itemId: string,
+  changes: Partial<Omit<ChecklistItem, 'id' | 'visitId'>>,
+) {
+  return updateRow(executor, table, itemId, changes);
 }

@@ -48,7 +48,7 @@ export class VisitPage extends Page {
     }
     await this.fill(fieldLabel, label);
     const field = await this.findField(fieldLabel);
-    await act(async () => fireEvent(field, 'submitEditing'));
+    await act(async () => void fireEvent(field, 'submitEditing'));
   }
 
   async addItem(label) {
@@ -73,11 +73,17 @@ export class VisitPage extends Page {
   }
 
   async takePhoto(image) {
-    await this.addPhotos(this.t('visits.camera'), image ?? (await createJpeg()));
+    await this.addPhotos(
+      this.t('visits.camera'),
+      image ?? (await createJpeg()),
+    );
   }
 
   async takeItemPhoto(label) {
-    await this.addPhotos(this.t('visits.issue.takePhoto', { label }), await createJpeg());
+    await this.addPhotos(
+      this.t('visits.issue.takePhoto', { label }),
+      await createJpeg(),
+    );
   }
 
   pickPhotos(images) {

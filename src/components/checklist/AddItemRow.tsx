@@ -20,7 +20,13 @@ interface AddItemRowProps {
 }
 
 /** The last row of the checklist's card: a button that turns into a field, which stays open for the next item. */
-export function AddItemRow({ value, error, isChecklistEmpty, onChangeText, onSubmit }: AddItemRowProps) {
+export function AddItemRow({
+  value,
+  error,
+  isChecklistEmpty,
+  onChangeText,
+  onSubmit,
+}: AddItemRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
@@ -49,7 +55,9 @@ export function AddItemRow({ value, error, isChecklistEmpty, onChangeText, onSub
             returnKeyType="next"
             submitBehavior="submit"
             onChangeText={onChangeText}
-            onSubmitEditing={value === '' ? () => setIsEditing(false) : onSubmit}
+            onSubmitEditing={
+              value === '' ? () => setIsEditing(false) : onSubmit
+            }
             onFocus={() => setIsEditing(true)}
             onBlur={() => setIsEditing(false)}
             style={layout.fill}
@@ -68,7 +76,9 @@ export function AddItemRow({ value, error, isChecklistEmpty, onChangeText, onSub
           style={styles.line}
         >
           {icon}
-          <AppText variant="label" tone="primary">{t('visits.checklist.addItem')}</AppText>
+          <AppText variant="label" tone="primary">
+            {t('visits.checklist.addItem')}
+          </AppText>
         </Touchable>
       )}
       {error !== undefined && (

@@ -44,7 +44,13 @@ export function ChecklistRow({
   const issueTone = issue?.isOpen ? 'danger' : 'success';
 
   return (
-    <View style={[styles.row, isFirst && styles.first, issue?.isOpen && styles.open]}>
+    <View
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        issue?.isOpen && styles.open,
+      ]}
+    >
       <View style={styles.main}>
         <Touchable
           repeatable
@@ -62,7 +68,9 @@ export function ChecklistRow({
             size="large"
             icon={issue ? 'flag' : 'flag-outline'}
             tone={issue ? issueTone : 'muted'}
-            label={t(issue ? 'visits.issue.unflag' : 'visits.issue.flag', { label })}
+            label={t(issue ? 'visits.issue.unflag' : 'visits.issue.flag', {
+              label,
+            })}
             onPress={onToggleFlag}
           />
         ) : (
@@ -87,9 +95,14 @@ export function ChecklistRow({
                 />
                 <Badge
                   tone={issueTone}
-                  label={t(issue.isOpen ? 'visits.issue.openSince' : 'visits.issue.fixedIn', {
-                    number: issue.visitNumber,
-                  })}
+                  label={t(
+                    issue.isOpen
+                      ? 'visits.issue.openSince'
+                      : 'visits.issue.fixedIn',
+                    {
+                      number: issue.visitNumber,
+                    },
+                  )}
                 />
               </>
             )}
@@ -122,13 +135,22 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     paddingStart: spacing.md,
     paddingVertical: spacing.sm,
   },
-  fixedFlag: { width: targetSizes.large, alignItems: 'center', justifyContent: 'center' },
+  fixedFlag: {
+    width: targetSizes.large,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   details: {
     gap: spacing.sm,
     paddingStart: LABEL_INSET,
     paddingEnd: spacing.md,
     paddingBottom: spacing.md,
   },
-  attachments: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  attachments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   camera: { borderRadius: radii.sm },
 }));

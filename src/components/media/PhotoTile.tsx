@@ -19,12 +19,20 @@ interface PhotoTileProps {
 }
 
 /** A thumbnail that fills its parent. */
-export function PhotoTile({ photo, number, compact = false, onPress }: PhotoTileProps) {
+export function PhotoTile({
+  photo,
+  number,
+  compact = false,
+  onPress,
+}: PhotoTileProps) {
   const { t } = useTranslation();
   const isMarked = photo.markedPath !== null;
   return (
     <Touchable
-      aria-label={t(isMarked ? 'visits.photos.markedPhoto' : 'common.photoNumber', { number })}
+      aria-label={t(
+        isMarked ? 'visits.photos.markedPhoto' : 'common.photoNumber',
+        { number },
+      )}
       accessibilityHint={photo.caption ?? undefined}
       onPress={onPress}
       style={layout.fill}

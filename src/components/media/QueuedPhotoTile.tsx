@@ -17,7 +17,11 @@ interface QueuedPhotoTileProps {
 }
 
 /** The tile of a photo that is not stored yet. It fills its parent. */
-export function QueuedPhotoTile({ status, compact = false, actions }: QueuedPhotoTileProps) {
+export function QueuedPhotoTile({
+  status,
+  compact = false,
+  actions,
+}: QueuedPhotoTileProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isFailed = status === 'failed';

@@ -19,26 +19,43 @@ interface VisitDateCardProps {
   onChange: () => void;
 }
 
-export function VisitDateCard({ time, offsetNote, editedAt, onChange }: VisitDateCardProps) {
+export function VisitDateCard({
+  time,
+  offsetNote,
+  editedAt,
+  onChange,
+}: VisitDateCardProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   return (
     <Card style={styles.card}>
       <Icon name="calendar-outline" tone="muted" />
       <View style={layout.fill}>
-        <AppText weight="medium">{formatSiteTime(time, 'weekdayDateTime', language)}</AppText>
+        <AppText weight="medium">
+          {formatSiteTime(time, 'weekdayDateTime', language)}
+        </AppText>
         {offsetNote !== null && (
-          <AppText variant="caption" tone="muted">{offsetNote}</AppText>
+          <AppText variant="caption" tone="muted">
+            {offsetNote}
+          </AppText>
         )}
         {editedAt !== null && (
           <AppText variant="caption" tone="warning">
             {t('visits.lastEdited', {
-              time: formatSiteTime({ ...time, at: editedAt }, 'dateTime', language),
+              time: formatSiteTime(
+                { ...time, at: editedAt },
+                'dateTime',
+                language,
+              ),
             })}
           </AppText>
         )}
       </View>
-      <Button variant="link" label={t('visits.date.change')} onPress={onChange} />
+      <Button
+        variant="link"
+        label={t('visits.date.change')}
+        onPress={onChange}
+      />
     </Card>
   );
 }

@@ -65,7 +65,9 @@ export function VisitDateSheet({
             label={t('common.actions.save')}
             busy={busy}
             disabled={isFuture}
-            onPress={chosenDate ? () => onSave(chosenDate) : overlayProps.onClose}
+            onPress={
+              chosenDate ? () => onSave(chosenDate) : overlayProps.onClose
+            }
           />
         </>
       }
@@ -101,7 +103,9 @@ export function VisitDateSheet({
         </View>
       )}
       {offsetNote !== null && (
-        <AppText variant="caption" tone="muted">{offsetNote}</AppText>
+        <AppText variant="caption" tone="muted">
+          {offsetNote}
+        </AppText>
       )}
     </Sheet>
   );

@@ -15,13 +15,22 @@ export interface NoteFieldProps {
   onBlur: () => void;
 }
 
-export function VisitNotesCard({ error, onBlur, ...inputProps }: NoteFieldProps) {
+export function VisitNotesCard({
+  error,
+  onBlur,
+  ...inputProps
+}: NoteFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <Card style={[isFocused && styles.focused, error !== undefined && styles.invalid]}>
+      <Card
+        style={[
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      >
         <AppText variant="caption" weight="semibold" tone="muted">
           {t('visits.notes.label')}
         </AppText>

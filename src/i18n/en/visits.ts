@@ -8,7 +8,8 @@ export const visits = {
   lastEdited: 'Last edited {{time}}',
   changesNotSaved: 'Your last change was not saved',
   unstoredText: {
-    tooLong: 'A note is too long to save. Shorten it, or leave and lose what has not been saved.',
+    tooLong:
+      'A note is too long to save. Shorten it, or leave and lose what has not been saved.',
     newItem: 'The item you typed has not been added to the checklist.',
   },
   date: {
@@ -41,26 +42,33 @@ export const visits = {
   photos: {
     title: 'Photos',
     emptyTitle: 'No photos yet',
-    emptyMessage: 'Take one with the camera or choose from the gallery, then tap it to mark it up.',
+    emptyMessage:
+      'Take one with the camera or choose from the gallery, then tap it to mark it up.',
     markedPhoto: 'Photo {{number}}, marked up',
     retry: 'Retry photo {{number}}',
     remove: 'Remove photo {{number}}',
     removeTitle: 'Remove this photo?',
-    removeMessage: 'It has not been saved to the visit. A photo from the camera has no other copy.',
+    removeMessage:
+      'It has not been saved to the visit. A photo from the camera has no other copy.',
     notSaved_one: '{{count}} photo was not saved',
     notSaved_other: '{{count}} photos were not saved',
-    unreadable: 'The file is damaged or is not a picture. Remove it and add it again.',
+    unreadable:
+      'The file is damaged or is not a picture. Remove it and add it again.',
     skipped_one: '{{count}} photo was left out. {{cause}}',
     skipped_other: '{{count}} photos were left out. {{cause}}',
     camera: {
       deniedTitle: 'Camera access is off',
-      deniedMessage: 'To take site photos, allow Jawla to use the camera in your phone’s settings.',
-      unavailable: 'The camera could not be opened. Try again, or choose a photo from the gallery.',
+      deniedMessage:
+        'To take site photos, allow Jawla to use the camera in your phone’s settings.',
+      unavailable:
+        'The camera could not be opened. Try again, or choose a photo from the gallery.',
     },
     gallery: {
       deniedTitle: 'Photo access is off',
-      deniedMessage: 'To add photos from the gallery, allow Jawla to use them in your phone’s settings.',
-      unavailable: 'The gallery could not be opened. Try again, or use the camera.',
+      deniedMessage:
+        'To add photos from the gallery, allow Jawla to use them in your phone’s settings.',
+      unavailable:
+        'The gallery could not be opened. Try again, or use the camera.',
     },
   },
   delete: {
@@ -68,9 +76,13 @@ export const visits = {
     title: 'Delete visit {{number}}?',
     message: 'Deleted with it: {{contents}}. This cannot be undone.',
     notes: 'its notes',
-    reopenedIssues_one: '{{count}} issue that was fixed in this visit will reopen.',
-    reopenedIssues_other: '{{count}} issues that were fixed in this visit will reopen.',
-    removedIssues_one: '{{count}} issue that is recorded only in this visit will disappear.',
-    removedIssues_other: '{{count}} issues that are recorded only in this visit will disappear.',
+    reopenedIssues_one:
+      '{{count}} issue that was fixed in this visit will reopen.',
+    reopenedIssues_other:
+      '{{count}} issues that were fixed in this visit will reopen.',
+    removedIssues_one:
+      '{{count}} issue that is recorded only in this visit will disappear.',
+    removedIssues_other:
+      '{{count}} issues that are recorded only in this visit will disappear.',
   },
 };

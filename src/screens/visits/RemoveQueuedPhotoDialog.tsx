@@ -10,7 +10,10 @@ interface RemoveQueuedPhotoDialogProps {
   onClose: () => void;
 }
 
-export function RemoveQueuedPhotoDialog({ photo, onClose }: RemoveQueuedPhotoDialogProps) {
+export function RemoveQueuedPhotoDialog({
+  photo,
+  onClose,
+}: RemoveQueuedPhotoDialogProps) {
   const { t } = useTranslation();
   const removal = useRemoveQueuedPhoto();
   return (

@@ -65,7 +65,9 @@ export const VisitChecklistRow = memo(function VisitChecklistRowContent({
       done={item.done}
       isFirst={isFirst}
       issue={issue}
-      noteField={(issue !== null || item.hasNote) && <ItemNoteField entry={entry} />}
+      noteField={
+        (issue !== null || item.hasNote) && <ItemNoteField entry={entry} />
+      }
       thumbnails={cells && <ItemThumbnails cells={cells} />}
       onToggleDone={item.toggleDone}
       onToggleFlag={issue ? unflag : item.flag}

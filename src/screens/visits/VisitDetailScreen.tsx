@@ -36,7 +36,9 @@ function LoadedVisit({ detail }: { detail: VisitDetail }) {
     if (visit.attendeeCount < VISIT_LIMITS.attendances) {
       navigation.navigate('SignatureCapture', { visitId: visit.id });
     } else {
-      showSnackbar({ message: describeError(new VisitLimitError('attendances'), t) });
+      showSnackbar({
+        message: describeError(new VisitLimitError('attendances'), t),
+      });
     }
   }
 
@@ -60,7 +62,12 @@ function LoadedVisit({ detail }: { detail: VisitDetail }) {
         }
       />
       <Footer>
-        <Button size="large" icon="camera" label={t('visits.camera')} onPress={() => addPhotos('camera')} />
+        <Button
+          size="large"
+          icon="camera"
+          label={t('visits.camera')}
+          onPress={() => addPhotos('camera')}
+        />
         <IconButton
           size="large"
           variant="outlined"
@@ -95,11 +102,17 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
       ) : (
         <Screen insetBottom>
           <StackHeader title={t('visits.title')} onBack={navigation.goBack} />
-          <QueryFallback query={query} skeleton={<DetailSkeleton />} onBack={navigation.goBack} />
+          <QueryFallback
+            query={query}
+            skeleton={<DetailSkeleton />}
+            onBack={navigation.goBack}
+          />
         </Screen>
       )}
     </VisitEditsProvider>
   );
 }
 
-const styles = StyleSheet.create({ ending: { gap: spacing.lg, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  ending: { gap: spacing.lg, paddingTop: spacing.md },
+});

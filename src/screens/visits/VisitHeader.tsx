@@ -14,7 +14,10 @@ import { getIssueRemovalEffects } from '../../domain/issues';
 import type { VisitDetail } from '../../domain/summaries';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDeleteVisit } from '../../hooks/useVisitDetail';
-import { useUnstoredText, useVisitSaveStatus } from '../../hooks/useVisitSaveStatus';
+import {
+  useUnstoredText,
+  useVisitSaveStatus,
+} from '../../hooks/useVisitSaveStatus';
 import { joinDetails } from '../../i18n/bidi';
 import { describeError } from '../../i18n/describeError';
 import { spacing } from '../../theme/tokens';
@@ -29,7 +32,9 @@ function SaveStatusLine({ detail }: { detail: VisitDetail }) {
       <UserText variant="caption" tone="muted" numberOfLines={1}>
         {detail.projectName}
       </UserText>
-      <AppText aria-hidden variant="caption" tone="muted">·</AppText>
+      <AppText aria-hidden variant="caption" tone="muted">
+        ·
+      </AppText>
       <AppText
         testID="save-status"
         variant="caption"
@@ -57,7 +62,10 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
   const deletion = useDeleteVisit(visit.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const title = joinDetails([t('common.visitNumber', { number: visit.number }), visit.visitTypeName]);
+  const title = joinDetails([
+    t('common.visitNumber', { number: visit.number }),
+    visit.visitTypeName,
+  ]);
 
   function finishDeleting() {
     if (deletion.isSuccess) {
@@ -76,7 +84,11 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
         onBack={navigation.goBack}
         actions={
           <>
-            <IconButton icon="share-outline" label={t('visits.shareReport')} onPress={onShare} />
+            <IconButton
+              icon="share-outline"
+              label={t('visits.shareReport')}
+              onPress={onShare}
+            />
             <IconButton
               icon="ellipsis-vertical"
               tone="default"
@@ -111,10 +123,14 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
       />
       <DiscardDialog
         {...guard.dialog}
-        message={unstoredText ? t(`visits.unstoredText.${unstoredText}`) : undefined}
+        message={
+          unstoredText ? t(`visits.unstoredText.${unstoredText}`) : undefined
+        }
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ statusLine: { flexDirection: 'row', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  statusLine: { flexDirection: 'row', gap: spacing.xs },
+});

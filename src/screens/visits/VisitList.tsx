@@ -24,7 +24,9 @@ const WINDOW_SIZE = 7;
 
 /** The offset leaves room for a field's error above the keyboard. */
 function renderScrollView(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView {...props} bottomOffset={targetSizes.large} />;
+  return (
+    <KeyboardAwareScrollView {...props} bottomOffset={targetSizes.large} />
+  );
 }
 
 interface NewItemRowProps {
@@ -42,7 +44,13 @@ function NewItemRow({ visitId, isChecklistEmpty, onAdded }: NewItemRowProps) {
     }
   }
 
-  return <AddItemRow {...field} isChecklistEmpty={isChecklistEmpty} onSubmit={addItem} />;
+  return (
+    <AddItemRow
+      {...field}
+      isChecklistEmpty={isChecklistEmpty}
+      onSubmit={addItem}
+    />
+  );
 }
 
 interface VisitListProps {
@@ -52,7 +60,11 @@ interface VisitListProps {
   addPhotos: AddPhotos;
 }
 
-export function VisitList({ detail: { visit, entries, photos }, ending, addPhotos }: VisitListProps) {
+export function VisitList({
+  detail: { visit, entries, photos },
+  ending,
+  addPhotos,
+}: VisitListProps) {
   const list = useRef<FlatList<VisitRow>>(null);
   const scrollOffset = useRef(0);
   const [photoToRemove, setPhotoToRemove] = useState<QueuedPhoto | null>(null);
@@ -64,7 +76,10 @@ export function VisitList({ detail: { visit, entries, photos }, ending, addPhoto
 
   // A new item pushes the field down by one row, which could put it behind the keyboard.
   const scrollByOneRow = useCallback(
-    () => list.current?.scrollToOffset({ offset: scrollOffset.current + targetSizes.large }),
+    () =>
+      list.current?.scrollToOffset({
+        offset: scrollOffset.current + targetSizes.large,
+      }),
     [],
   );
 
@@ -83,7 +98,11 @@ export function VisitList({ detail: { visit, entries, photos }, ending, addPhoto
           );
         case 'newItem':
           return (
-            <NewItemRow visitId={visit.id} isChecklistEmpty={row.isChecklistEmpty} onAdded={scrollByOneRow} />
+            <NewItemRow
+              visitId={visit.id}
+              isChecklistEmpty={row.isChecklistEmpty}
+              onAdded={scrollByOneRow}
+            />
           );
         case 'photosHeader':
           return <PhotosHeader photoCount={row.photoCount} />;
@@ -114,7 +133,10 @@ export function VisitList({ detail: { visit, entries, photos }, ending, addPhoto
         }}
         contentContainerStyle={styles.content}
       />
-      <RemoveQueuedPhotoDialog photo={photoToRemove} onClose={() => setPhotoToRemove(null)} />
+      <RemoveQueuedPhotoDialog
+        photo={photoToRemove}
+        onClose={() => setPhotoToRemove(null)}
+      />
     </>
   );
 }

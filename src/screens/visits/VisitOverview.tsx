@@ -10,7 +10,11 @@ import { VisitNotesCard } from '../../components/visit/VisitNotesCard';
 import type { VisitDetail } from '../../domain/summaries';
 import { useDoneCount } from '../../hooks/useChecklistItem';
 import { useClock } from '../../hooks/useClock';
-import { useChangeVisitDate, useEditTimeAfterSignature, useVisitNotes } from '../../hooks/useVisitDetail';
+import {
+  useChangeVisitDate,
+  useEditTimeAfterSignature,
+  useVisitNotes,
+} from '../../hooks/useVisitDetail';
 import { isolateLtr } from '../../i18n/bidi';
 import { describeError } from '../../i18n/describeError';
 import { formatUtcOffset } from '../../i18n/formatDate';
@@ -33,7 +37,9 @@ function VisitDate({ visit }: VisitProps) {
   const offsetNote =
     clock.getUtcOffsetMinutes(new Date(startedAt)) === utcOffsetMinutes
       ? null
-      : t('visits.date.siteTime', { offset: isolateLtr(formatUtcOffset(utcOffsetMinutes)) });
+      : t('visits.date.siteTime', {
+          offset: isolateLtr(formatUtcOffset(utcOffsetMinutes)),
+        });
 
   return (
     <>
@@ -78,10 +84,14 @@ function ChecklistHeader({ visit, entries }: ChecklistProps) {
         detail={t('common.checklistProgress', { doneCount, itemCount })}
         action={{
           label: t('common.actions.edit'),
-          onPress: () => navigation.navigate('ChecklistEdit', { visitId: visit.id }),
+          onPress: () =>
+            navigation.navigate('ChecklistEdit', { visitId: visit.id }),
         }}
       />
-      <ProgressBar label={t('visits.checklist.progress')} progress={doneCount / itemCount} />
+      <ProgressBar
+        label={t('visits.checklist.progress')}
+        progress={doneCount / itemCount}
+      />
     </>
   );
 }

@@ -38,7 +38,9 @@ function CellTile({ cell, compact, onRemove }: CellTileProps) {
         photo={photo}
         number={number}
         compact={compact}
-        onPress={() => navigation.navigate('PhotoMarkup', { photoId: photo.id })}
+        onPress={() =>
+          navigation.navigate('PhotoMarkup', { photoId: photo.id })
+        }
       />
     );
   }
@@ -65,11 +67,18 @@ function CellTile({ cell, compact, onRemove }: CellTileProps) {
   );
 }
 
-export const PhotosHeader = memo(function PhotosHeaderContent({ photoCount }: { photoCount: number }) {
+export const PhotosHeader = memo(function PhotosHeaderContent({
+  photoCount,
+}: {
+  photoCount: number;
+}) {
   const { t } = useTranslation();
   return (
     <View style={[layout.stack, styles.header]}>
-      <SectionHeader title={t('visits.photos.title')} detail={photoCount || undefined} />
+      <SectionHeader
+        title={t('visits.photos.title')}
+        detail={photoCount || undefined}
+      />
       {photoCount === 0 && (
         <Card style={styles.empty}>
           <EmptyState
@@ -89,7 +98,10 @@ interface PhotoGridRowProps {
   onRemove: (photo: QueuedPhoto) => void;
 }
 
-export const PhotoGridRow = memo(function PhotoGridRowContent({ cells, onRemove }: PhotoGridRowProps) {
+export const PhotoGridRow = memo(function PhotoGridRowContent({
+  cells,
+  onRemove,
+}: PhotoGridRowProps) {
   return (
     <View style={styles.gridRow}>
       {Array.from({ length: PHOTO_COLUMN_COUNT }, (_, index) => {
@@ -115,7 +127,9 @@ export function ItemThumbnails({ cells }: { cells: PhotoCell[] }) {
         </View>
       ))}
       {hiddenCount > 0 && (
-        <AppText variant="label" tone="secondary">{isolateLtr(`+${hiddenCount}`)}</AppText>
+        <AppText variant="label" tone="secondary">
+          {isolateLtr(`+${hiddenCount}`)}
+        </AppText>
       )}
     </>
   );

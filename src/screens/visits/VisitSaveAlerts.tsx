@@ -12,7 +12,9 @@ export function VisitSaveAlerts({ visitId }: { visitId: string }) {
   const { t } = useTranslation();
   const { error, retry } = useVisitSaveFailure();
   const retryPhotos = useRetryPhotos();
-  const failedPhotos = useQueuedPhotos(visitId).filter(photo => photo.status === 'failed');
+  const failedPhotos = useQueuedPhotos(visitId).filter(
+    photo => photo.status === 'failed',
+  );
   const photoCauses = new Set(
     failedPhotos.map(photo =>
       photo.error instanceof UnreadablePhotoError
@@ -44,7 +46,10 @@ export function VisitSaveAlerts({ visitId }: { visitId: string }) {
           icon="alert-circle"
           title={t('visits.photos.notSaved', { count: failedPhotos.length })}
           detail={[...photoCauses].join(' ')}
-          action={{ label: retryLabel, onPress: () => retryPhotos(failedPhotos) }}
+          action={{
+            label: retryLabel,
+            onPress: () => retryPhotos(failedPhotos),
+          }}
         />
       )}
     </View>
@@ -52,5 +57,9 @@ export function VisitSaveAlerts({ visitId }: { visitId: string }) {
 }
 
 const styles = StyleSheet.create({
-  alerts: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  alerts: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -9,7 +9,10 @@ import type { PhotoSource } from '../../hooks/useVisitPhotos';
 import { usePhotoPicker } from '../../hooks/useVisitPhotos';
 import { describeError } from '../../i18n/describeError';
 
-export type AddPhotos = (source: PhotoSource, checklistItemId?: string) => Promise<void>;
+export type AddPhotos = (
+  source: PhotoSource,
+  checklistItemId?: string,
+) => Promise<void>;
 
 /** Opens the camera or the gallery, and says why when a photo cannot be added. */
 export function useAddPhotos(visitId: string) {

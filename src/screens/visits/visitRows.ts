@@ -6,18 +6,25 @@ export const PHOTO_COLUMN_COUNT = 3;
 
 /** `number` is the position in the visit, from 1. */
 export type PhotoCell = { number: number } & (
-  | { kind: 'stored'; photo: Photo }
-  | { kind: 'queued'; photo: QueuedPhoto }
+  { kind: 'stored'; photo: Photo } | { kind: 'queued'; photo: QueuedPhoto }
 );
 
 export type VisitRow = { key: string } & (
-  | { kind: 'item'; entry: ChecklistEntry; isFirst: boolean; cells?: PhotoCell[] }
+  | {
+      kind: 'item';
+      entry: ChecklistEntry;
+      isFirst: boolean;
+      cells?: PhotoCell[];
+    }
   | { kind: 'newItem'; isChecklistEmpty: boolean }
   | { kind: 'photosHeader'; photoCount: number }
   | { kind: 'photos'; cells: PhotoCell[] }
 );
 
-function listPhotoCells(photos: readonly Photo[], queuedPhotos: readonly QueuedPhoto[]): PhotoCell[] {
+function listPhotoCells(
+  photos: readonly Photo[],
+  queuedPhotos: readonly QueuedPhoto[],
+): PhotoCell[] {
   // A photo stays in the queue until the read that includes it has finished.
   const storedIds = new Set(photos.map(photo => photo.id));
   return [

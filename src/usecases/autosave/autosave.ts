@@ -85,7 +85,8 @@ export function createAutosave(): Autosave {
       return () => void invalidKeys.delete(key);
     },
     hasInvalidText: () => invalidKeys.size > 0,
-    getDraftTexts: () => new Map([...drafts].map(([key, { text }]) => [key, text])),
+    getDraftTexts: () =>
+      new Map([...drafts].map(([key, { text }]) => [key, text])),
     discardDrafts() {
       clearTimeout(timer);
       drafts.clear();

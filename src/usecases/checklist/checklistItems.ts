@@ -12,7 +12,11 @@ import { editVisit } from '../visits/editVisit';
 
 export type ItemKey = Pick<ChecklistItem, 'id' | 'visitId'>;
 
-export function setItemDone(context: StorageContext, { id, visitId }: ItemKey, done: boolean) {
+export function setItemDone(
+  context: StorageContext,
+  { id, visitId }: ItemKey,
+  done: boolean,
+) {
   return editVisit(context, visitId, (transaction, editedAt) =>
     updateChecklistItem(transaction, id, {
       done,
@@ -21,13 +25,21 @@ export function setItemDone(context: StorageContext, { id, visitId }: ItemKey, d
   );
 }
 
-export function setItemNote(context: StorageContext, { id, visitId }: ItemKey, note: string | null) {
+export function setItemNote(
+  context: StorageContext,
+  { id, visitId }: ItemKey,
+  note: string | null,
+) {
   return editVisit(context, visitId, transaction =>
     updateChecklistItem(transaction, id, { note }),
   );
 }
 
-export function appendItem(context: StorageContext, visitId: string, label: string) {
+export function appendItem(
+  context: StorageContext,
+  visitId: string,
+  label: string,
+) {
   return editVisit(context, visitId, async transaction => {
     const { projectId } = await getVisit(transaction, visitId);
     const entries = await listChecklistEntries(transaction, visitId);

@@ -2,7 +2,10 @@ import { v4 as createUuid } from 'uuid';
 import type { ChecklistEntry } from '../../domain/summaries';
 import { RecordNotFoundError } from '../../domain/errors';
 import { canUnflag, findIssueToJoin } from '../../domain/issues';
-import { listChecklistEntries, updateChecklistItem } from '../../repositories/checklistItems';
+import {
+  listChecklistEntries,
+  updateChecklistItem,
+} from '../../repositories/checklistItems';
 import { listOpenIssues } from '../../repositories/issues';
 import { getVisit } from '../../repositories/visits';
 import type { StorageContext } from '../storageContext';
@@ -25,7 +28,8 @@ export function flagItem(context: StorageContext, { id, visitId }: ItemKey) {
     const { label, issueId } = getEntry(entries, id);
     const openIssues = await listOpenIssues(transaction, projectId);
     await updateChecklistItem(transaction, id, {
-      issueId: issueId ?? findIssueToJoin(label, openIssues, entries) ?? createUuid(),
+      issueId:
+        issueId ?? findIssueToJoin(label, openIssues, entries) ?? createUuid(),
       done: false,
       doneAt: null,
     });
@@ -35,7 +39,10 @@ export function flagItem(context: StorageContext, { id, visitId }: ItemKey) {
 /** The item keeps its tick, note and photos. */
 export function unflagItem(context: StorageContext, { id, visitId }: ItemKey) {
   return editVisit(context, visitId, async transaction => {
-    const entry = getEntry(await listChecklistEntries(transaction, visitId), id);
+    const entry = getEntry(
+      await listChecklistEntries(transaction, visitId),
+      id,
+    );
     if (entry.issueId !== null && !canUnflag(entry)) {
       throw new Error(
         `issueItemCount of item ${id} is ${entry.issueItemCount}, expected 1`,

@@ -1,7 +1,11 @@
 import type { SqlExecutor } from '../../database/executor';
 import { isInFuture } from '../../domain/visitRules';
 import { refreshLastVisit } from '../../repositories/projects';
-import { getVisit, markVisitEdited, updateVisit } from '../../repositories/visits';
+import {
+  getVisit,
+  markVisitEdited,
+  updateVisit,
+} from '../../repositories/visits';
 import type { StorageContext } from '../storageContext';
 
 /** Runs `write` and moves the visit's `updatedAt` in one transaction. Resolves to the time of the edit. */
@@ -18,14 +22,22 @@ export async function editVisit(
   return editedAt;
 }
 
-export function setVisitNotes(context: StorageContext, visitId: string, notes: string | null) {
+export function setVisitNotes(
+  context: StorageContext,
+  visitId: string,
+  notes: string | null,
+) {
   return editVisit(context, visitId, transaction =>
     updateVisit(transaction, visitId, { notes }),
   );
 }
 
 /** The visit keeps its number and its UTC offset. */
-export function changeVisitDate(context: StorageContext, visitId: string, startedAt: Date) {
+export function changeVisitDate(
+  context: StorageContext,
+  visitId: string,
+  startedAt: Date,
+) {
   return editVisit(context, visitId, async (transaction, now) => {
     if (isInFuture(startedAt, now)) {
       throw new RangeError(
@@ -33,7 +45,9 @@ export function changeVisitDate(context: StorageContext, visitId: string, starte
       );
     }
     const { projectId } = await getVisit(transaction, visitId);
-    await updateVisit(transaction, visitId, { startedAt: startedAt.toISOString() });
+    await updateVisit(transaction, visitId, {
+      startedAt: startedAt.toISOString(),
+    });
     await refreshLastVisit(transaction, projectId);
   });
 }

@@ -56,11 +56,16 @@ export function listTickFailures({ ticks }: VisitEditsState) {
 }
 
 /** `draftTexts` holds the text that an earlier screen could not store. */
-export function createVisitEdits(draftTexts: ReadonlyMap<string, string>): VisitEdits {
+export function createVisitEdits(
+  draftTexts: ReadonlyMap<string, string>,
+): VisitEdits {
   const state = createStore<VisitEditsState>(() => ({
     ticks: new Map(),
     texts: new Map(
-      [...draftTexts].map(([recordId, text]) => [recordId, { text, isValid: true }]),
+      [...draftTexts].map(([recordId, text]) => [
+        recordId,
+        { text, isValid: true },
+      ]),
     ),
     newItemLabel: '',
     editedAt: null,
@@ -80,10 +85,19 @@ export function createVisitEdits(draftTexts: ReadonlyMap<string, string>): Visit
       });
     }
 
-    updateTick(tick => ({ ...tick, done, pendingCount: tick.pendingCount + 1, failure: null }));
+    updateTick(tick => ({
+      ...tick,
+      done,
+      pendingCount: tick.pendingCount + 1,
+      failure: null,
+    }));
     try {
       await write();
-      updateTick(tick => ({ ...tick, storedDone: done, pendingCount: tick.pendingCount - 1 }));
+      updateTick(tick => ({
+        ...tick,
+        storedDone: done,
+        pendingCount: tick.pendingCount - 1,
+      }));
     } catch (error) {
       const failure = { error, retry: () => writeTick(item, done, write) };
       updateTick(tick =>
@@ -98,10 +112,14 @@ export function createVisitEdits(draftTexts: ReadonlyMap<string, string>): Visit
     state,
     writeTick,
     setText(recordId, typedText) {
-      state.setState(({ texts }) => ({ texts: new Map(texts).set(recordId, typedText) }));
+      state.setState(({ texts }) => ({
+        texts: new Map(texts).set(recordId, typedText),
+      }));
     },
     async retryTicks() {
-      await Promise.all(listTickFailures(state.getState()).map(({ retry }) => retry()));
+      await Promise.all(
+        listTickFailures(state.getState()).map(({ retry }) => retry()),
+      );
     },
   };
 }
