@@ -1,10 +1,4 @@
 export const reminders = {
-  projectsNeedVisit_zero: 'لا مشاريع بحاجة إلى زيارة',
-  projectsNeedVisit_one: 'مشروع واحد بحاجة إلى زيارة',
-  projectsNeedVisit_two: 'مشروعان بحاجة إلى زيارة',
-  projectsNeedVisit_few: '{{count}} مشاريع بحاجة إلى زيارة',
-  projectsNeedVisit_many: '{{count}} مشروعًا بحاجة إلى زيارة',
-  projectsNeedVisit_other: '{{count}} مشروع بحاجة إلى زيارة',
   body_zero: 'اضغط لعرض القائمة.',
   body_one: 'لا زيارة منذ يوم أو أكثر. اضغط لعرض القائمة.',
   body_two: 'لا زيارة منذ يومين أو أكثر. اضغط لعرض القائمة.',

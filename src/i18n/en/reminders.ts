@@ -1,6 +1,4 @@
 export const reminders = {
-  projectsNeedVisit_one: '{{count}} project needs a visit',
-  projectsNeedVisit_other: '{{count}} projects need a visit',
   body_one: 'No visit for a day or more. Tap to see the list.',
   body_other: 'No visit for {{count}} days or more. Tap to see the list.',
   channelName: 'Visit reminders',

@@ -16,7 +16,7 @@ async function showReminder(
   // The background task runs with no React tree to follow a language change.
   applyDeviceLanguage(i18n, services.localeSource.getLanguageTag());
   await services.notifier.showNotification({
-    title: i18n.t('reminders.projectsNeedVisit', { count: staleCount }),
+    title: i18n.t('projects.list.staleBanner', { count: staleCount }),
     body: i18n.t('reminders.body', { count: staleDays }),
     channelName: i18n.t('reminders.channelName'),
   });
