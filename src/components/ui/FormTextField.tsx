@@ -11,6 +11,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   name: FieldPathByValue<Values, string | null | undefined>;
   /** Hides the error until the field is left or the form submitted: for values that are invalid while half typed. */
   deferError?: boolean;
+  /** Rewrites the text as it is typed. It must keep the length, or the cursor jumps. */
+  transformText?: (text: string) => string;
 }
 
 /** A `TextField` bound to a form. Move to it with the form's `setFocus(name)`. */
@@ -18,6 +20,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   deferError = false,
+  transformText = text => text,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>) {
   const { field, fieldState, formState } = useController({ control, name });
@@ -28,7 +31,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       {...fieldProps}
       ref={field.ref}
       value={field.value ?? ''}
-      onChangeText={field.onChange}
+      onChangeText={text => field.onChange(transformText(text))}
       onBlur={field.onBlur}
       error={isErrorHidden ? undefined : fieldState.error?.message}
     />

@@ -16,6 +16,8 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string | null;
+  /** Limits the title and the subtitle, where the full text is one tap away. */
+  numberOfLines?: number;
   icon?: IconName;
   /** Colours the icon and the title. */
   tone?: Tone;
@@ -32,6 +34,7 @@ export interface ListRowProps extends Pick<
 export function ListRow({
   title,
   subtitle,
+  numberOfLines,
   icon,
   tone,
   leading,
@@ -46,11 +49,11 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} size="lg" tone={tone ?? 'primary'} /> : leading}
       <View style={layout.fill}>
-        <UserText weight="medium" tone={tone}>
+        <UserText weight="medium" tone={tone} numberOfLines={numberOfLines}>
           {title}
         </UserText>
         {subtitle ? (
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" numberOfLines={numberOfLines}>
             {subtitle}
           </AppText>
         ) : null}

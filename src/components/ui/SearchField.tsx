@@ -12,10 +12,16 @@ interface SearchFieldProps {
   /** The placeholder and the accessible name. */
   label: string;
   value: string;
+  forceLtr?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  forceLtr,
+  onChangeText,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -27,6 +33,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         label={label}
         placeholder={label}
         value={value}
+        forceLtr={forceLtr}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
