@@ -87,7 +87,10 @@ test.each(['all', 'client'])(
     await searchPeople(database, '050', filter);
     const { sql, parameters } = device.statements.at(-1);
 
-    const plan = await database.execute(`EXPLAIN QUERY PLAN ${sql}`, parameters);
+    const plan = await database.execute(
+      `EXPLAIN QUERY PLAN ${sql}`,
+      parameters,
+    );
 
     expect(plan).toMatchObject([
       { detail: expect.stringContaining('USING INDEX people_by_') },

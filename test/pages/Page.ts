@@ -75,7 +75,10 @@ export class Page {
   }
 }
 
-/** Drops the invisible direction isolates around user text. */
+/** Drops the invisible direction isolates around user text, and makes no-break spaces plain. */
 export function normalizeText(text) {
-  return text.replace(/[\u2066-\u2069]/g, '').trim();
+  return text
+    .replace(/[\u2066-\u2069]/g, '')
+    .replace(/\u00A0/g, ' ')
+    .trim();
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { LinkedPerson } from '../../domain/summaries';
-import { isolateLtr, joinDetails } from '../../i18n/bidi';
+import { joinDetails } from '../../i18n/bidi';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import type { ContactHandler } from './ContactButton';
 import { ContactButton } from './ContactButton';
+import { formatContact } from './formatContact';
 
 interface LinkedPersonRowProps {
   person: LinkedPerson;
@@ -24,9 +25,10 @@ export function LinkedPersonRow({
     <ListRow
       title={person.name}
       subtitle={joinDetails([
-        person.role ?? t(`common.personKind.${person.kind}`),
-        contact ? isolateLtr(contact) : person.company,
+        person.role || t(`common.personKind.${person.kind}`),
+        contact ? formatContact(contact) : person.company,
       ])}
+      numberOfLines={3}
       leading={<Avatar name={person.name} />}
       trailing={
         contact ? (

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../domain/entities';
 import type { ContactField } from '../../domain/personInput';
-import { isolateLtr } from '../../i18n/bidi';
 import type { SheetAction } from '../ui/ActionSheet';
 import { ActionSheet } from '../ui/ActionSheet';
 import type { OverlayProps } from '../ui/Overlay';
 import type { ContactHandler } from './ContactButton';
 import { CONTACT_ICONS } from './ContactButton';
+import { formatContact } from './formatContact';
 
 interface LinkedPersonSheetProps extends OverlayProps {
   person: Person;
@@ -34,7 +34,7 @@ export function LinkedPersonSheet({
     return [
       {
         label: t(`people.contact.${field}.action`),
-        detail: isolateLtr(value),
+        detail: formatContact(value),
         icon: CONTACT_ICONS[field],
         onPress: () => onContact(field, value),
       },

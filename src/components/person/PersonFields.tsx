@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PERSON_KINDS } from '../../domain/entities';
 import type { PersonFormValues, PersonInput } from '../../domain/personInput';
+import { normalizeDigits } from '../../domain/text';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
@@ -79,6 +80,7 @@ export function PersonFields({
         name="phone"
         label={t('people.form.phone')}
         inputMode="tel"
+        transformText={normalizeDigits}
         {...getNextFieldProps('email')}
       />
       <FormTextField

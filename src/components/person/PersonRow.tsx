@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../domain/entities';
-import { isolateLtr, isolateText } from '../../i18n/bidi';
+import { isolateText } from '../../i18n/bidi';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { formatContact } from './formatContact';
 
 interface PersonRowProps {
   person: Person;
@@ -21,10 +22,10 @@ export const PersonRow = memo(function PersonRowContent({
 }: PersonRowProps) {
   const { t } = useTranslation();
   const { name, kind, company } = person;
-  const contact = person.phone ?? person.email;
+  const contact = person.phone || person.email;
   const detailLines = [
     company && isolateText(company),
-    contact && isolateLtr(contact),
+    contact && formatContact(contact),
   ];
 
   return (
@@ -32,6 +33,7 @@ export const PersonRow = memo(function PersonRowContent({
       <ListRow
         title={name}
         subtitle={detailLines.filter(Boolean).join('\n')}
+        numberOfLines={3}
         leading={<Avatar name={name} />}
         accessory={
           isLinked ? (

@@ -14,9 +14,11 @@ export function describePersonDeletion(
   if (projects.length === 0) {
     return message;
   }
-  const items = projects
+  const items: string[] = projects
     .slice(0, MAX_NAMED_PROJECT_COUNT)
-    .map(project => isolateText(project.name));
+    .map(({ name }) =>
+      t('people.delete.projectName', { name: isolateText(name) }),
+    );
   const count = projects.length - items.length;
   if (count > 0) {
     items.push(t('people.delete.otherProjects', { count }));

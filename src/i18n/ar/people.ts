@@ -18,7 +18,7 @@ export const people = {
     message: 'جرّب اسمًا آخر، أو ابحث بالشركة أو الهاتف أو البريد.',
     filteredMessage: 'لا نتائج في هذه الفئة. جرّب عرض الجميع.',
     showAll: 'عرض جميع الأشخاص',
-    add: 'إضافته شخصًا جديدًا',
+    add: 'إضافة كشخص جديد',
   },
   form: {
     newTitle: 'شخص جديد',
@@ -38,6 +38,7 @@ export const people = {
     action: 'حذف الشخص',
     title: 'هل تريد حذف {{name}}؟',
     linked: 'سيُلغى الربط مع {{projects}}.',
+    projectName: '«{{name}}»',
     otherProjects_zero: 'لا مشاريع أخرى',
     otherProjects_one: 'مشروع آخر',
     otherProjects_two: 'مشروعين آخرين',
@@ -62,7 +63,7 @@ export const people = {
   },
   role: {
     label: 'الدور',
-    hint: 'في هذا المشروع، مثل: مهندس المالك.',
+    hint: 'في هذا المشروع، مثل: مهندس العميل.',
     edit: 'تعديل الدور',
   },
   section: {

@@ -38,6 +38,7 @@ export const people = {
     action: 'Delete person',
     title: 'Delete {{name}}?',
     linked: 'They will be unlinked from {{projects}}.',
+    projectName: '“{{name}}”',
     otherProjects_one: '{{count}} other project',
     otherProjects_other: '{{count}} other projects',
     message:

@@ -3,13 +3,13 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PersonList } from '../../components/person/PersonList';
+import { PersonSearchField } from '../../components/person/PersonSearchField';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Footer } from '../../components/ui/Footer';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
-import { SearchField } from '../../components/ui/SearchField';
 import { StackHeader } from '../../components/ui/StackHeader';
 import type { Person } from '../../domain/entities';
 import { usePeople } from '../../hooks/usePeople';
@@ -49,11 +49,7 @@ export function LinkPersonScreen({ route }: ScreenProps<'LinkPerson'>) {
     <Screen>
       <StackHeader title={t('people.link.title')} onBack={navigation.goBack} />
       <View style={styles.search}>
-        <SearchField
-          label={t('people.search')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <PersonSearchField value={searchText} onChangeText={setSearchText} />
       </View>
       {linkedPeople.data ? (
         <PersonList

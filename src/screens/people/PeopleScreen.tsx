@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonList } from '../../components/person/PersonList';
+import { PersonSearchField } from '../../components/person/PersonSearchField';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { ChipRow } from '../../components/ui/ChipRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
-import { SearchField } from '../../components/ui/SearchField';
 import { TabHeader } from '../../components/ui/TabHeader';
 import type { PersonFilter } from '../../domain/directory';
 import type { Person } from '../../domain/entities';
@@ -57,8 +57,7 @@ export function PeopleScreen() {
       >
         {hasControls && (
           <>
-            <SearchField
-              label={t('people.search')}
+            <PersonSearchField
               value={searchText}
               onChangeText={setSearchText}
             />

@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PersonList } from '../../components/person/PersonList';
+import { PersonSearchField } from '../../components/person/PersonSearchField';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { SearchField } from '../../components/ui/SearchField';
 import { Sheet } from '../../components/ui/Sheet';
 import type { Person } from '../../domain/entities';
 import { usePeople } from '../../hooks/usePeople';
@@ -54,11 +54,7 @@ function SearchableDirectory({
 
   return (
     <>
-      <SearchField
-        label={t('people.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <PersonSearchField value={searchText} onChangeText={setSearchText} />
       <View style={styles.list}>
         <PersonList
           query={query}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { ContactHandler } from '../../components/person/ContactButton';
+import { formatContact } from '../../components/person/formatContact';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import { createEmailUrl } from '../../domain/email';
 import { createPhoneUrl } from '../../domain/phone';
 import { useUrlOpener } from '../../hooks/useUrlOpener';
-import { isolateLtr } from '../../i18n/bidi';
 
 /** Returns `openContact`, which hands a phone number or email to another app, or says why it cannot. */
 export function useContactOpener(): ContactHandler {
@@ -20,7 +20,7 @@ export function useContactOpener(): ContactHandler {
     } else if ((await urlOpener.openUrl(url)) === 'unavailable') {
       showSnackbar({
         message: t(`people.contact.${field}.noApp`, {
-          value: isolateLtr(value),
+          value: formatContact(value),
         }),
       });
     }
