@@ -1,15 +1,14 @@
 import type { PersonQuery } from '../domain/directory';
-import type { Person } from '../domain/entities';
 import type { PersonInput } from '../domain/personInput';
 import {
   countPeople,
   deletePerson,
   findPerson,
   listPeople,
-  updatePerson,
 } from '../repositories/people';
 import { listLinkedProjects } from '../repositories/projectPeople';
 import { createPerson } from '../usecases/people/createPerson';
+import { editPerson } from '../usecases/people/editPerson';
 import { useRecordMutation } from './useRecordMutation';
 import { usePagedRecordQuery, useRecordQuery } from './useRecordQuery';
 
@@ -44,9 +43,10 @@ export function useCreatePerson(projectId?: string) {
   );
 }
 
-export function useUpdatePerson() {
+export function useEditPerson(personId: string) {
   return useRecordMutation(
-    ({ database }, person: Person) => updatePerson(database, person),
+    (runtime, changes: Partial<PersonInput>) =>
+      editPerson(runtime, personId, changes),
     { refetchType: 'none' },
   );
 }

@@ -15,7 +15,7 @@ import {
   toPersonFormValues,
 } from '../../domain/personInput';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useUpdatePerson } from '../../hooks/usePeople';
+import { useEditPerson } from '../../hooks/usePeople';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DeletePersonButton } from './DeletePersonButton';
 import { useContactOpener } from './useContactOpener';
@@ -29,15 +29,14 @@ export function StoredPersonForm({ person, projects }: StoredPersonFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openContact = useContactOpener();
-  const updatePerson = useUpdatePerson();
+  const editPerson = useEditPerson(person.id);
   const inputSchema = useMemo(() => createPersonInputSchema(person), [person]);
   const form = useSchemaForm(inputSchema, toPersonFormValues(person));
   const { formState, reset } = form;
-  const leaveGuard = useLeaveGuard(
-    Object.keys(formState.dirtyFields).length > 0,
-  );
+  const changedFieldNames = Object.keys(formState.dirtyFields);
+  const leaveGuard = useLeaveGuard(changedFieldNames.length > 0);
 
-  // One of the person's projects can open a second form above this one, whose changes must not be overwritten.
+  // One of the person's projects can open a second form above this one, whose changes must show here.
   useEffect(() => {
     reset(toPersonFormValues(person), { keepDirtyValues: true });
   }, [person, reset]);
@@ -47,12 +46,12 @@ export function StoredPersonForm({ person, projects }: StoredPersonFormProps) {
     navigation.goBack();
   }
 
-  const savePerson = form.handleSubmit(input =>
-    updatePerson.mutate(
-      { ...input, id: person.id },
-      { onSuccess: leaveScreen },
-    ),
-  );
+  const savePerson = form.handleSubmit(input => {
+    const changes = Object.entries(input).filter(([fieldName]) =>
+      changedFieldNames.includes(fieldName),
+    );
+    editPerson.mutate(Object.fromEntries(changes), { onSuccess: leaveScreen });
+  });
 
   return (
     <>
@@ -73,7 +72,7 @@ export function StoredPersonForm({ person, projects }: StoredPersonFormProps) {
         footer={
           <SaveFooter
             label={t('common.actions.save')}
-            mutation={updatePerson}
+            mutation={editPerson}
             onSave={savePerson}
           />
         }
