@@ -2,6 +2,17 @@ import { screen } from '@testing-library/react-native';
 import { Page } from './Page';
 import { ProjectEditPage } from './ProjectEditPage';
 
+function listSpokenParts(element) {
+  if (typeof element === 'string') {
+    return [element];
+  }
+  const { 'aria-hidden': isHidden, 'aria-label': label } = element.props;
+  if (isHidden) {
+    return [];
+  }
+  return label ? [label] : element.children.flatMap(listSpokenParts);
+}
+
 export class ProjectDetailPage extends Page {
   async waitUntilShown() {
     await this.findControl(this.t('projects.form.editTitle'));
@@ -27,16 +38,19 @@ export class ProjectDetailPage extends Page {
     return this.open(PageClass);
   }
 
-  /** The accessible names of the mounted timeline rows, in order. */
+  /** The mounted timeline rows, in order. */
+  findVisitRows() {
+    return screen.findAllByTestId('timeline-visit');
+  }
+
+  /** What a screen reader says for each mounted timeline row. */
   async listVisits() {
-    const rows = await screen.findAllByTestId('timeline-visit');
-    return rows.map(row => row.props.accessibilityLabel);
+    const rows = await this.findVisitRows();
+    return rows.map(row => listSpokenParts(row).join('. '));
   }
 
   async openVisit(number, PageClass = Page) {
-    await this.press(
-      new RegExp(`^${this.t('common.visitNumber', { number })}\\. `),
-    );
+    await this.press(this.t('common.visitNumber', { number }));
     return this.open(PageClass);
   }
 

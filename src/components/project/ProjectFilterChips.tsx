@@ -26,7 +26,6 @@ export function ProjectFilterChips({
         <Chip
           removable
           label={t('projects.list.needsVisit')}
-          count={counts.stale}
           onPress={() => onChange('all')}
         />
       )}

@@ -35,6 +35,17 @@ export function ProjectOverviewCard({
   const coordinates = lat === null || lng === null ? null : { lat, lng };
   const showsName = !clientName || name.length > HEADER_NAME_LENGTH;
 
+  const names = (
+    <View style={layout.shrink}>
+      {showsName && <UserText variant="subheading">{name}</UserText>}
+      {clientName ? (
+        <UserText variant={showsName ? 'detail' : 'subheading'}>
+          {clientName}
+        </UserText>
+      ) : null}
+    </View>
+  );
+
   const location = (
     <View style={[layout.row, styles.location]}>
       <Icon name="location-outline" tone="muted" />
@@ -55,17 +66,9 @@ export function ProjectOverviewCard({
 
   return (
     <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <View style={layout.fill}>
-          {showsName && <UserText variant="subheading">{name}</UserText>}
-          {clientName ? (
-            <UserText variant={showsName ? 'detail' : 'subheading'}>
-              {clientName}
-            </UserText>
-          ) : null}
-        </View>
+      <WrappingRow start={names}>
         <StatusBadge status={project.status} />
-      </View>
+      </WrappingRow>
       {description ? <ProjectDescription description={description} /> : null}
       <WrappingRow start={location}>
         <Button
@@ -83,7 +86,6 @@ export function ProjectOverviewCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   // The address wraps within this share before it pushes the button to a second line.
   location: { flexGrow: 1, flexBasis: '58%' },
 });

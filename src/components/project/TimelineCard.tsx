@@ -11,6 +11,7 @@ import { MediaImage } from '../media/MediaImage';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
 import { IconText } from '../ui/IconText';
 import { UserText } from '../ui/UserText';
 import { WrappingRow } from './WrappingRow';
@@ -18,7 +19,23 @@ import { WrappingRow } from './WrappingRow';
 interface TimelineCardProps {
   visit: TimelineVisit;
   now: Date;
-  onPress: () => void;
+}
+
+interface IconCountProps {
+  icon: IconName;
+  value: string | number;
+  /** What the icon and the value mean together, for screen readers. */
+  label: string;
+}
+
+function IconCount({ icon, value, label }: IconCountProps) {
+  return (
+    <View role="img" aria-label={label}>
+      <IconText icon={icon} variant="caption">
+        {value}
+      </IconText>
+    </View>
+  );
 }
 
 /** Always the same number of slots, so that a single photo keeps the size of a thumbnail. */
@@ -43,7 +60,7 @@ function Thumbnails({ mediaPaths }: { mediaPaths: string[] }) {
   );
 }
 
-export function TimelineCard({ visit, now, onPress }: TimelineCardProps) {
+export function TimelineCard({ visit, now }: TimelineCardProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const {
@@ -62,46 +79,29 @@ export function TimelineCard({ visit, now, onPress }: TimelineCardProps) {
     day: formatRelativeDate(startTime, now, language, t),
     time: formatSiteTime(startTime, 'time', language),
   });
-  const issuesText =
-    issueCount > 0 && t('common.counts.issues', { count: issueCount });
-  const fixedText =
-    fixedIssueCount > 0 &&
-    t('projects.timeline.fixed', { count: fixedIssueCount });
-  // The icons beside the counts are decorative, so the name spells them out.
-  const accessibleName = [
-    t('common.visitNumber', { number: visit.number }),
-    visit.visitTypeName,
-    startText,
-    t('common.checklistProgress', { doneCount, itemCount }),
-    t('common.counts.photos', { count: photoCount }),
-    t('common.counts.signatures', { count: attendeeCount }),
-    issuesText,
-    fixedText,
-  ]
-    .filter(Boolean)
-    .join('. ');
 
   const counts = (
     <View style={styles.counts}>
-      <IconText icon="checkbox-outline" variant="caption">
-        {isolateLtr(`${doneCount}/${itemCount}`)}
-      </IconText>
-      <IconText icon="image-outline" variant="caption">
-        {photoCount}
-      </IconText>
-      <IconText icon="people-outline" variant="caption">
-        {attendeeCount}
-      </IconText>
+      <IconCount
+        icon="checkbox-outline"
+        value={isolateLtr(`${doneCount}/${itemCount}`)}
+        label={t('common.checklistProgress', { doneCount, itemCount })}
+      />
+      <IconCount
+        icon="image-outline"
+        value={photoCount}
+        label={t('common.counts.photos', { count: photoCount })}
+      />
+      <IconCount
+        icon="people-outline"
+        value={attendeeCount}
+        label={t('common.counts.signatures', { count: attendeeCount })}
+      />
     </View>
   );
 
   return (
-    <Card
-      testID="timeline-visit"
-      aria-label={accessibleName}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card style={styles.card}>
       <WrappingRow
         start={<UserText variant="subheading">{visit.visitTypeName}</UserText>}
       >
@@ -111,10 +111,20 @@ export function TimelineCard({ visit, now, onPress }: TimelineCardProps) {
       </WrappingRow>
       {photoCount > 0 && <Thumbnails mediaPaths={visit.thumbnailPaths} />}
       <WrappingRow start={counts}>
-        {fixedText && (
-          <Badge tone="success" icon="checkmark" label={fixedText} />
+        {fixedIssueCount > 0 && (
+          <Badge
+            tone="success"
+            icon="checkmark"
+            label={t('projects.timeline.fixed', { count: fixedIssueCount })}
+          />
         )}
-        {issuesText && <Badge tone="danger" icon="flag" label={issuesText} />}
+        {issueCount > 0 && (
+          <Badge
+            tone="danger"
+            icon="flag"
+            label={t('common.counts.issues', { count: issueCount })}
+          />
+        )}
       </WrappingRow>
     </Card>
   );

@@ -1,12 +1,16 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineVisit } from '../../domain/summaries';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 import { TimelineCard } from './TimelineCard';
 
 const MARKER_SIZE = 40;
+/** The largest scale at which three digits fit the marker. */
+const MARKER_FONT_SCALE = 1.3;
 
 interface TimelineRowProps {
   visit: TimelineVisit;
@@ -22,25 +26,34 @@ export const TimelineRow = memo(function TimelineRowContent({
   isLast,
   onOpen,
 }: TimelineRowProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <View aria-hidden style={styles.rail}>
-        <View style={styles.marker}>
-          <AppText variant="label" tone="primary" maxFontSizeMultiplier={1.15}>
+    <Touchable
+      testID="timeline-visit"
+      onPress={() => onOpen(visit.id)}
+      style={styles.row}
+    >
+      <View style={styles.rail}>
+        <View
+          role="img"
+          aria-label={t('common.visitNumber', { number: visit.number })}
+          style={styles.marker}
+        >
+          <AppText
+            variant="label"
+            tone="primary"
+            maxFontSizeMultiplier={MARKER_FONT_SCALE}
+          >
             {visit.number}
           </AppText>
         </View>
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={styles.content}>
-        <TimelineCard
-          visit={visit}
-          now={now}
-          onPress={() => onOpen(visit.id)}
-        />
+        <TimelineCard visit={visit} now={now} />
       </View>
-    </View>
+    </Touchable>
   );
 });
 

@@ -11,9 +11,11 @@ import { formatDegrees } from '../../domain/coordinates';
 import type { ProjectFields, ProjectInput } from '../../domain/projectInput';
 import { useCurrentLocation } from '../../hooks/useCurrentLocation';
 import { useUrlOpener } from '../../hooks/useUrlOpener';
-import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
+import { useFontScale } from '../../theme/useFontScale';
 
+/** Fits "-146.675300". The two fields stack when they cannot both be this wide. */
+const MIN_FIELD_WIDTH = 150;
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface ProjectLocationSectionProps {
@@ -25,6 +27,10 @@ export function ProjectLocationSection({ form }: ProjectLocationSectionProps) {
   const urlOpener = useUrlOpener();
   const location = useCurrentLocation();
   const { control, setFocus, setValue } = form;
+  const fieldStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_FIELD_WIDTH * useFontScale(),
+  };
 
   function fillCoordinates({ lat, lng }: Coordinates) {
     setValue(
@@ -66,7 +72,7 @@ export function ProjectLocationSection({ form }: ProjectLocationSectionProps) {
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('coordinates.lng')}
-            style={layout.fill}
+            style={fieldStyle}
           />
           <CoordinateField
             control={control}
@@ -74,7 +80,7 @@ export function ProjectLocationSection({ form }: ProjectLocationSectionProps) {
             onEdit={location.reset}
             onPair={fillCoordinates}
             enterKeyHint="done"
-            style={layout.fill}
+            style={fieldStyle}
           />
         </View>
         <AppText variant="caption" tone="muted">
@@ -93,5 +99,5 @@ export function ProjectLocationSection({ form }: ProjectLocationSectionProps) {
 
 const styles = StyleSheet.create({
   coordinates: { gap: spacing.xs },
-  fields: { flexDirection: 'row', gap: spacing.sm },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -25,7 +25,7 @@ export function ProjectsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { startImport, importDialog } = useImportFlow();
+  const { startImport, isPicking } = useImportFlow();
   const { filter, setFilter, searchText, setSearchText, showOnly } =
     useProjectFilters();
   const { counts, projects, error, refetch, loadNextPage } = useProjectList(
@@ -38,7 +38,12 @@ export function ProjectsScreen() {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter, searchText]);
 
-  const openNewProject = () => navigation.navigate('ProjectEdit', {});
+  function openNewProject() {
+    // A filter or search could hide the project that is about to be created.
+    showOnly('all');
+    navigation.navigate('ProjectEdit', {});
+  }
+
   const openProject = useCallback(
     (projectId: string) => navigation.navigate('ProjectDetail', { projectId }),
     [navigation],
@@ -68,6 +73,7 @@ export function ProjectsScreen() {
           <Button
             variant="secondary"
             label={t('projects.list.importBackup')}
+            busy={isPicking}
             onPress={startImport}
           />
         </EmptyState>
@@ -140,7 +146,6 @@ export function ProjectsScreen() {
         )}
       </TabHeader>
       {renderContent()}
-      {importDialog}
     </Screen>
   );
 }
