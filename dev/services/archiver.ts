@@ -2,7 +2,6 @@ import type { UnzipFileInfo } from 'fflate';
 import { unzipSync, Zip, ZipPassThrough } from 'fflate';
 import type { Archiver } from '../../src/services/archiver';
 import { getParentDirectory } from '../../src/usecases/media/mediaDirectory';
-import { getBaseName } from '../storage/paths';
 import type { BrowserFileStore } from './fileStore';
 
 export function createArchiver(fileStore: BrowserFileStore): Archiver {
@@ -12,8 +11,15 @@ export function createArchiver(fileStore: BrowserFileStore): Archiver {
   }
 
   async function listSourceFiles(sourcePath: string) {
-    if ((await fileStore.getByteCount(sourcePath)) !== null) {
-      return [{ name: getBaseName(sourcePath), path: sourcePath }];
+    const siblings = await fileStore.listDirectory(
+      getParentDirectory(sourcePath),
+    );
+    const source = siblings.find(({ path }) => path === sourcePath);
+    if (!source) {
+      throw new Error(`sourcePath ${sourcePath} does not exist`);
+    }
+    if (!source.isDirectory) {
+      return [source];
     }
     return fileStore
       .listFilePaths(sourcePath)

@@ -2,6 +2,9 @@ import { name as appName } from '../../app.json';
 import { installNativeModules } from '../fakes/native/installNativeModules';
 import { createTemporaryDirectory } from '../support/temporaryDirectory';
 
+// Each new module registry loads Testing Library again, and Jest forbids adding hooks inside a test.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
 let unmountApp = async () => {};
 
 /** Loads the real index.js on a fake phone. Like Android's headless start, it mounts nothing. */
@@ -22,10 +25,12 @@ export function startEntryPoint(platform, { languageTag } = {}) {
   globalThis.nativeCallSyncHook = () => {};
 
   require('../../index');
+  const runtime = createAppRuntime.mock.results[0].value;
 
-  /** Resolves to the Testing Library of the new module registry, whose `screen` shows the app. */
+  /** Resolves to the Projects page. Other page objects must be loaded with `require` too. */
   async function mountApp() {
-    const testingLibrary = require('@testing-library/react-native/pure');
+    require('../support/configureLibraries');
+    const testingLibrary = require('@testing-library/react-native');
     const [, getRootComponent] = registerComponent.mock.calls.find(
       ([name]) => name === appName,
     );
@@ -33,14 +38,11 @@ export function startEntryPoint(platform, { languageTag } = {}) {
       require('react').createElement(getRootComponent()),
     );
     unmountApp = testingLibrary.cleanupAsync;
-    return testingLibrary;
+    const { ProjectsPage } = require('../pages/ProjectsPage');
+    return new ProjectsPage({ runtime }).waitUntilShown();
   }
 
-  return {
-    ...phone,
-    runtime: createAppRuntime.mock.results[0].value,
-    mountApp,
-  };
+  return { ...phone, runtime, mountApp };
 }
 
 afterEach(() => unmountApp());

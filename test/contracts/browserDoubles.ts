@@ -1,19 +1,18 @@
 import { resolveObjectURL } from 'node:buffer';
 import sharp from 'sharp';
+import { createFakeCache } from '../fakes/browserStorage';
 import { FAKE_PDF_CONTENT } from '../fakes/pdfRenderer';
 
 /** Cache Storage in memory, with the device's free space as its quota. */
 export function createCache({ fileStore }) {
-  const responses = new Map();
+  const cache = createFakeCache();
   return {
-    keys: async () => [],
-    match: async url => responses.get(url)?.clone(),
-    delete: async url => responses.delete(url),
+    ...cache,
     async put(url, response) {
       if ((await response.clone().blob()).size > fileStore.freeByteCount) {
         throw new DOMException('Quota exceeded', 'QuotaExceededError');
       }
-      responses.set(url, response);
+      await cache.put(url, response);
     },
   };
 }

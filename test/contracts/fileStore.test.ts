@@ -57,6 +57,17 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
     );
   });
 
+  test.each([
+    [2, 'ab'],
+    [10, 'abc'],
+  ])('the first %i bytes of "abc" are %p', async (byteCount, expectedText) => {
+    await fileStore.writeFile(`${directory}/a`, 'abc', 'utf8');
+
+    expect(await fileStore.readFileStart(`${directory}/a`, byteCount)).toBe(
+      btoa(expectedText),
+    );
+  });
+
   test('a name with URL syntax is a plain name', async () => {
     const name = 'برج #2 100%25?.pdf';
 
@@ -139,6 +150,18 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
 
     expect(await fileStore.getByteCount(sourcePath)).toBeNull();
     expect(await fileStore.readFile(`${directory}/b`, 'utf8')).toBe('abc');
+  });
+
+  test('a moved directory takes its tree with it', async () => {
+    await fileStore.makeDirectory(`${directory}/old/photos`);
+    await fileStore.writeFile(`${directory}/old/photos/a`, 'abc', 'utf8');
+
+    await fileStore.moveFile(`${directory}/old`, `${directory}/new`);
+
+    expect(await fileStore.listDirectory(directory)).toMatchObject([
+      { name: 'new' },
+    ]);
+    expect(await fileStore.getByteCount(`${directory}/new/photos/a`)).toBe(3);
   });
 
   test('a failed move keeps its source', async () => {

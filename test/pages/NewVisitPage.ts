@@ -32,7 +32,7 @@ export class NewVisitPage extends Page {
     await waitFor(() =>
       expect(
         screen.queryByRole('button', { name: this.t('visitTypes.newType') }),
-      ).toBeNull(),
+      ).not.toBeOnTheScreen(),
     );
     return this.open(PageClass);
   }

@@ -1,6 +1,4 @@
 /* global beforeEach */
-require('react-native-reanimated').setUpTests();
-
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -9,10 +7,7 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-// Only a failing test waits this long; a loaded machine exceeds the default of 1 s.
-require('@testing-library/react-native').configure({
-  asyncUtilTimeout: 15_000,
-});
+require('./configureLibraries');
 
 // As on a phone, queries and the photo queue update the screen between test steps.
 // Testing Library still wraps each of its own steps in act().
