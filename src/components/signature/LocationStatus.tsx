@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { useStore } from 'zustand';
 import type { SignatureLocation } from '../../domain/signatureLocation';
 import { formatLocation } from '../../i18n/formatText';
 import { layout } from '../../theme/layout';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../ui/Button';
 import { IconText } from '../ui/IconText';
 import type { PressHandler } from '../ui/Touchable';
@@ -37,7 +38,7 @@ export function LocationStatus({ state, onOpenSettings }: LocationStatusProps) {
       );
     case 'denied':
       return (
-        <View style={layout.row}>
+        <View style={[layout.row, styles.denied]}>
           <View style={layout.fill}>
             <IconText icon="location-outline" tone="warning">
               {t('signatures.locationDenied')}
@@ -52,3 +53,8 @@ export function LocationStatus({ state, onOpenSettings }: LocationStatusProps) {
       );
   }
 }
+
+const styles = StyleSheet.create({
+  // The link's touch target is taller than its text and uses the space around the line.
+  denied: { marginVertical: -spacing.sm },
+});

@@ -114,6 +114,7 @@ export function MarkupEditor({ photo }: { photo: Photo & { number: number } }) {
           name="caption"
           label={t('photos.caption')}
           placeholder={t('photos.captionPlaceholder')}
+          editable={!isSaving}
           returnKeyType="done"
         />
       </MarkupToolbar>

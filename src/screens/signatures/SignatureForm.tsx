@@ -88,7 +88,7 @@ export function SignatureForm({ visit, linkedPeople }: SignatureFormProps) {
     <>
       <FormScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isSaving && styles.locked]}
         footer={
           <Footer
             notice={
@@ -152,4 +152,6 @@ export function SignatureForm({ visit, linkedPeople }: SignatureFormProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingVertical: spacing.md },
+  // Confirm can wait for a fix; a change made meanwhile would not be saved.
+  locked: { pointerEvents: 'none' },
 });
