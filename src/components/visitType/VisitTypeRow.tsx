@@ -12,7 +12,7 @@ const ICONS = {
 
 interface VisitTypeRowProps extends Pick<
   ListRowProps,
-  'onPress' | 'accessory' | 'trailing' | 'aria-label'
+  'onPress' | 'accessory' | 'trailing'
 > {
   name: string;
   itemCount: number;

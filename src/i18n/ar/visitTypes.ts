@@ -19,7 +19,6 @@ export const visitTypes = {
     emptyMessage:
       'يحدد النوع قائمة التحقق لكل زيارة جديدة. أضف قالبًا جاهزًا أو أنشئ نوعك الخاص.',
     templates: 'قوالب جاهزة',
-    addTemplate: 'إضافة قالب: {{name}}',
     archived: 'المؤرشفة',
     restore: 'استعادة',
     restoreType: 'استعادة {{name}}',
@@ -37,6 +36,8 @@ export const visitTypes = {
     deleteMessage:
       'لا تستخدم أي زيارة هذا النوع. ستُحذف معه قائمته الافتراضية، ولا يمكن التراجع عن ذلك.',
     archive: 'أرشفة نوع الزيارة',
+    restore: 'استعادة نوع الزيارة',
+    invalidItems: 'صحّح البنود المحددة بالأحمر ثم احفظ.',
     archived: 'تمت أرشفة «{{name}}» ولن يظهر عند بدء زيارة جديدة.',
     inUse_zero: 'لا تستخدم أي زيارة هذا النوع.',
     inUse_one:
@@ -54,7 +55,8 @@ export const visitTypes = {
     newItem: 'بند جديد',
     newItemPlaceholder: 'أضف بندًا',
     add: 'إضافة بند',
-    label: 'البند {{position}}',
+    label: 'نص البند',
+    renameHint: 'لتعديل نص البند',
     remove: 'إزالة {{label}}',
     removed: 'أُزيل «{{label}}»',
     reorder: 'ترتيب {{label}}',
@@ -79,7 +81,9 @@ export const visitTypes = {
     photosStay_few: 'تبقى صوره ({{count}} صور) في الزيارة.',
     photosStay_many: 'تبقى صوره ({{count}} صورة) في الزيارة.',
     photosStay_other: 'تبقى صوره ({{count}} صورة) في الزيارة.',
+    isDone: 'مكتمل',
     hasIssue: 'مشكلة',
+    notAdded: 'لم يُضف البند الذي كتبته. كل ما عداه محفوظ.',
     hasNote: 'ملاحظة',
   },
   templates: {
@@ -97,7 +101,7 @@ export const visitTypes = {
       ],
     },
     progressReview: {
-      name: 'متابعة سير العمل',
+      name: 'متابعة الإنجاز',
       labels: [
         'إغلاق إجراءات الزيارة السابقة',
         'مقارنة الإنجاز بالجدول الزمني',

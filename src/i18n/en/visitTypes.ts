@@ -16,7 +16,6 @@ export const visitTypes = {
     emptyMessage:
       'A type gives each new visit its checklist. Add a template, or make your own.',
     templates: 'Templates',
-    addTemplate: 'Add template: {{name}}',
     archived: 'Archived',
     restore: 'Restore',
     restoreType: 'Restore {{name}}',
@@ -34,6 +33,8 @@ export const visitTypes = {
     deleteMessage:
       'No visit uses this type. Its default checklist is deleted with it, and this cannot be undone.',
     archive: 'Archive visit type',
+    restore: 'Restore visit type',
+    invalidItems: 'Correct the items marked in red, then save.',
     archived: '“{{name}}” is archived and hidden from New visit.',
     inUse_one:
       '{{count}} visit uses this type, so it cannot be deleted. Changes here apply only to new visits.',
@@ -44,7 +45,8 @@ export const visitTypes = {
     newItem: 'New item',
     newItemPlaceholder: 'Add an item',
     add: 'Add item',
-    label: 'Item {{position}}',
+    label: 'Item text',
+    renameHint: 'Renames the item',
     remove: 'Remove {{label}}',
     removed: 'Removed “{{label}}”',
     reorder: 'Reorder {{label}}',
@@ -68,7 +70,10 @@ export const visitTypes = {
     noteDeleted: 'The item’s note will be deleted.',
     photosStay_one: 'Its photo stays in the visit.',
     photosStay_other: 'Its {{count}} photos stay in the visit.',
+    isDone: 'Done',
     hasIssue: 'Issue',
+    notAdded:
+      'The item that you typed has not been added. Everything else is saved.',
     hasNote: 'Note',
   },
   templates: {

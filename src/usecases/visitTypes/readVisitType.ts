@@ -1,15 +1,10 @@
-import type { VisitType, VisitTypeItem } from '../../domain/entities';
+import type { VisitTypeDetail } from '../../domain/visitTypes';
 import { listVisitTypeItems } from '../../repositories/visitTypeItems';
 import {
   countVisitsOfType,
   findVisitType,
 } from '../../repositories/visitTypes';
 import type { StorageContext } from '../storageContext';
-
-export interface VisitTypeDetail extends VisitType {
-  items: VisitTypeItem[];
-  visitCount: number;
-}
 
 /** Resolves to null when the type has been deleted. */
 export async function readVisitType(

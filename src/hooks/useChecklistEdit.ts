@@ -1,0 +1,41 @@
+import { appendItem } from '../usecases/checklist/checklistItems';
+import type { ItemKey } from '../usecases/checklist/checklistItems';
+import {
+  moveChecklistItem,
+  removeChecklistItem,
+  restoreChecklistItem,
+} from '../usecases/checklistEdit/editChecklist';
+import { readEditableChecklist } from '../usecases/checklistEdit/readEditableChecklist';
+import { useRecordMutation } from './useRecordMutation';
+import { useRecordQuery } from './useRecordQuery';
+
+export function useEditableChecklist(visitId: string) {
+  return useRecordQuery(['editableChecklist', visitId], runtime =>
+    readEditableChecklist(runtime, visitId),
+  );
+}
+
+export function useAddChecklistItem(visitId: string) {
+  return useRecordMutation((runtime, label: string) =>
+    appendItem(runtime, visitId, label),
+  );
+}
+
+export function useMoveChecklistItem(visitId: string) {
+  return useRecordMutation(
+    (runtime, { itemId, toIndex }: { itemId: string; toIndex: number }) =>
+      moveChecklistItem(runtime, { id: itemId, visitId }, toIndex),
+  );
+}
+
+export function useRemoveChecklistItem() {
+  return useRecordMutation(async (runtime, itemKey: ItemKey) => {
+    // Undo must bring back the label that was just typed.
+    await runtime.autosave.flush();
+    return removeChecklistItem(runtime, itemKey);
+  });
+}
+
+export function useRestoreChecklistItem() {
+  return useRecordMutation(restoreChecklistItem);
+}

@@ -1,0 +1,52 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { VISIT_LIMITS } from '../domain/limits';
+import { normalizeLine } from '../domain/text';
+import { itemLabelInputSchema } from '../domain/visitInput';
+import { createInputErrorMap } from '../i18n/describeError';
+
+/** The field that adds an item to a checklist of `itemCount` items. */
+export function useNewItemField(itemCount: number) {
+  const { t } = useTranslation();
+  const ref = useRef<TextInput>(null);
+  const [value, setValue] = useState('');
+  const [error, setError] = useState<string>();
+  const hasText = normalizeLine(value) !== '';
+
+  function setText(text: string) {
+    setValue(text);
+    setError(undefined);
+  }
+
+  function focus() {
+    ref.current?.focus();
+  }
+
+  /** The typed label, or null after showing why it cannot be added. */
+  function parseLabel(): string | null {
+    if (!hasText) {
+      focus();
+      return null;
+    }
+    const limit = VISIT_LIMITS.checklistItems;
+    if (itemCount >= limit) {
+      setError(t('visitTypes.items.limit', { limit }));
+      return null;
+    }
+    const result = itemLabelInputSchema.safeParse(value, {
+      error: createInputErrorMap(t),
+    });
+    setError(result.error?.issues[0]?.message);
+    return result.data ?? null;
+  }
+
+  return {
+    hasText,
+    setText,
+    setError,
+    focus,
+    parseLabel,
+    fieldProps: { ref, value, error, onChangeText: setText },
+  };
+}

@@ -1,0 +1,64 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
+import type { EditableItem } from '../../components/checklistEditor/ChecklistEditor';
+import { ItemLabelField } from '../../components/checklistEditor/ItemLabelField';
+import { useSnackbar } from '../../components/ui/SnackbarProvider';
+import { insertAt, moveItem } from '../../domain/ordering';
+import { isolateText } from '../../i18n/bidi';
+
+/** A default checklist that is edited in memory until the form is saved. */
+export function useDraftItems(storedItems: EditableItem[]) {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const [items, setItems] = useState(storedItems);
+  const hideUndo = useRef<() => void>(null);
+
+  // Undo cannot act once the form has closed.
+  useEffect(() => () => hideUndo.current?.(), []);
+
+  const renderLabel = useCallback(
+    ({ id, label }: EditableItem) => (
+      <ItemLabelField
+        initialText={label}
+        onChangeText={text =>
+          setItems(current =>
+            current.map(item => (item.id === id ? { id, label: text } : item)),
+          )
+        }
+      />
+    ),
+    [],
+  );
+
+  const onMove = useCallback((itemId: string, toIndex: number) => {
+    setItems(current => moveItem(current, itemId, toIndex));
+  }, []);
+
+  const onRemove = useCallback(
+    (item: EditableItem, index: number) => {
+      setItems(current => current.filter(({ id }) => id !== item.id));
+      hideUndo.current = showSnackbar({
+        message: t('visitTypes.items.removed', {
+          label: isolateText(item.label),
+        }),
+        action: {
+          label: t('common.actions.undo'),
+          onPress: () => setItems(current => insertAt(current, index, item)),
+        },
+      });
+    },
+    [showSnackbar, t],
+  );
+
+  return {
+    labels: items.map(item => item.label),
+    isDirty:
+      items.length !== storedItems.length ||
+      items.some((item, index) => item.label !== storedItems[index]?.label),
+    addItem(label: string) {
+      setItems(current => [...current, { id: createUuid(), label }]);
+    },
+    editorProps: { items, renderLabel, onMove, onRemove },
+  };
+}

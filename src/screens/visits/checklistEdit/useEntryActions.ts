@@ -1,0 +1,106 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSnackbar } from '../../../components/ui/SnackbarProvider';
+import type { EditableEntry } from '../../../domain/checklistEdit';
+import { isPlainItem } from '../../../domain/checklistEdit';
+import {
+  useMoveChecklistItem,
+  useRemoveChecklistItem,
+  useRestoreChecklistItem,
+} from '../../../hooks/useChecklistEdit';
+import { isolateText } from '../../../i18n/bidi';
+import { describeError } from '../../../i18n/describeError';
+
+function useFailureSnackbar() {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  return useCallback(
+    (error: unknown) => {
+      showSnackbar({
+        message: t('visitTypes.checklistEdit.notSaved', {
+          cause: describeError(error, t),
+        }),
+      });
+    },
+    [showSnackbar, t],
+  );
+}
+
+/** `pendingMove` is shown until it is stored, so a failed write puts the row back. */
+export function useEntryMove(visitId: string) {
+  const showFailure = useFailureSnackbar();
+  const { mutateAsync: moveEntry } = useMoveChecklistItem(visitId);
+  const [pendingMove, setPendingMove] = useState<{
+    itemId: string;
+    toIndex: number;
+  } | null>(null);
+
+  const onMove = useCallback(
+    async (itemId: string, toIndex: number) => {
+      const move = { itemId, toIndex };
+      setPendingMove(move);
+      await moveEntry(move).catch(showFailure);
+      setPendingMove(current => (current === move ? null : current));
+    },
+    [moveEntry, showFailure],
+  );
+
+  return { pendingMove, onMove };
+}
+
+/** Removes a plain item at once and offers Undo; any other waits for `dialog`. */
+export function useEntryRemoval() {
+  const { t } = useTranslation();
+  const showSnackbar = useSnackbar();
+  const showFailure = useFailureSnackbar();
+  const { mutateAsync: removeEntry } = useRemoveChecklistItem();
+  const { mutateAsync: restoreEntry } = useRestoreChecklistItem();
+  const confirmedRemoval = useRemoveChecklistItem();
+  const [entryToConfirm, setEntryToConfirm] = useState<EditableEntry | null>(
+    null,
+  );
+
+  const onRemove = useCallback(
+    async (entry: EditableEntry) => {
+      if (!isPlainItem(entry)) {
+        setEntryToConfirm(entry);
+        return;
+      }
+      try {
+        const removed = await removeEntry(entry);
+        showSnackbar({
+          message: t('visitTypes.items.removed', {
+            label: isolateText(removed.item.label),
+          }),
+          action: {
+            label: t('common.actions.undo'),
+            onPress: () => restoreEntry(removed).catch(showFailure),
+          },
+        });
+      } catch (error) {
+        showFailure(error);
+      }
+    },
+    [removeEntry, restoreEntry, showFailure, showSnackbar, t],
+  );
+
+  function closeDialog() {
+    setEntryToConfirm(null);
+    confirmedRemoval.reset();
+  }
+
+  return {
+    onRemove,
+    /** The props of RemoveItemDialog. */
+    dialog: {
+      entry: entryToConfirm,
+      busy: confirmedRemoval.isPending,
+      error: confirmedRemoval.error
+        ? describeError(confirmedRemoval.error, t)
+        : undefined,
+      onConfirm: (entry: EditableEntry) =>
+        confirmedRemoval.mutate(entry, { onSuccess: closeDialog }),
+      onClose: closeDialog,
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { waitFor } from '@testing-library/react-native';
+import { ChecklistEditorPage } from './ChecklistEditorPage';
+import { Page } from './Page';
+
+export class ChecklistEditPage extends ChecklistEditorPage {
+  confirmRemoval() {
+    return this.press(this.t('common.actions.remove'));
+  }
+
+  async finish(PageClass = Page) {
+    await this.press(this.t('common.actions.done'));
+    await waitFor(() =>
+      expect(
+        this.queryText(this.t('visitTypes.checklistEdit.title')),
+      ).toBeNull(),
+    );
+    return this.open(PageClass);
+  }
+}
