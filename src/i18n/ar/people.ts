@@ -37,7 +37,7 @@ export const people = {
   delete: {
     action: 'حذف الشخص',
     title: 'هل تريد حذف {{name}}؟',
-    linked: 'سيُلغى الربط مع {{projects}}.',
+    linked: 'سيُفك الربط مع {{projects}}.',
     projectName: '«{{name}}»',
     otherProjects_zero: 'لا مشاريع أخرى',
     otherProjects_one: 'مشروع آخر',
@@ -62,9 +62,9 @@ export const people = {
     },
   },
   role: {
-    label: 'الدور',
+    label: 'الصفة',
     hint: 'في هذا المشروع، مثل: مهندس العميل.',
-    edit: 'تعديل الدور',
+    edit: 'تعديل الصفة',
   },
   section: {
     title: 'الأشخاص',
@@ -79,8 +79,8 @@ export const people = {
     confirm: 'ربط',
   },
   unlink: {
-    action: 'إلغاء الربط',
-    title: 'هل تريد إلغاء ربط {{name}}؟',
+    action: 'فك الربط',
+    title: 'هل تريد فك ربط {{name}}؟',
     message:
       'يُزال الاسم من هذا المشروع ويبقى في قائمة الأشخاص، ولا تتغير التوقيعات.',
   },

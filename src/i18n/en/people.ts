@@ -66,7 +66,7 @@ export const people = {
   section: {
     title: 'People',
     emptyTitle: 'No people linked yet',
-    emptyMessage: 'Link the client and contractors to call them from here.',
+    emptyMessage: 'Keep the client and contractors one tap away.',
     editPerson: 'Edit person',
   },
   link: {
