@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportProgress } from '../../domain/report';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { InlineError } from '../ui/InlineError';
 import { ProgressBar } from '../ui/ProgressBar';
-import { AppText } from '../ui/AppText';
 
 interface ReportDialogProps {
   progress: ReportProgress | null;
@@ -23,13 +24,26 @@ export function ReportDialog({
   onClosed,
 }: ReportDialogProps) {
   const { t } = useTranslation();
+  // Retry stays while it runs; otherwise a double tap would land on Cancel.
+  const [hasRetried, setHasRetried] = useState(false);
+
+  function retry() {
+    setHasRetried(true);
+    onRetry();
+  }
+
+  function handleClosed() {
+    setHasRetried(false);
+    onClosed();
+  }
+
   return (
     <Dialog
       visible={progress !== null || errorMessage !== null}
       animated={false}
       title={t(progress ? 'reports.progress.title' : 'reports.errors.title')}
       onClose={onCancel}
-      onClosed={onClosed}
+      onClosed={handleClosed}
       actions={
         <>
           <Button
@@ -37,8 +51,12 @@ export function ReportDialog({
             label={t('common.actions.cancel')}
             onPress={onCancel}
           />
-          {!progress && (
-            <Button label={t('common.actions.retry')} onPress={onRetry} />
+          {(!progress || hasRetried) && (
+            <Button
+              label={t('common.actions.retry')}
+              busy={progress !== null}
+              onPress={retry}
+            />
           )}
         </>
       }

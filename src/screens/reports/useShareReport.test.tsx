@@ -1,9 +1,11 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { ProjectDetailPage } from '../../../test/pages/ProjectDetailPage';
 import { ReportPage } from '../../../test/pages/ReportPage';
+import { VisitPage } from '../../../test/pages/VisitPage';
 import { launchAtRoute } from '../../../test/support/launchApp';
 import { seedVisit } from '../../../test/support/reports';
 import { StorageFullError } from '../../domain/errors';
+import { TEXT_LIMITS } from '../../domain/limits';
 
 /** `prepareServices` runs before "Share report" is pressed. */
 async function shareProjectReport(prepareServices = _services => {}) {
@@ -116,4 +118,51 @@ test('a share sheet that fails to open is reported', async () => {
   expect(
     await report.findText(/could not open the list of apps/),
   ).toBeOnTheScreen();
+});
+
+describe('from a visit', () => {
+  async function openVisit(languageTag) {
+    const { device, subject } = await seedVisit({ languageTag });
+    const visit = await launchAtRoute(
+      device,
+      'VisitDetail',
+      subject,
+      VisitPage,
+    );
+    return { visit, report: await visit.open(ReportPage) };
+  }
+
+  test('text typed just before sharing is in the report', async () => {
+    const { visit, report } = await openVisit();
+
+    await visit.typeNotes('Crack at grid B4');
+    await visit.shareReport();
+
+    expect((await report.waitForSharedReport()).text).toContain(
+      'Crack at grid B4',
+    );
+  });
+
+  test('notes over the limit stop the report until they are shortened', async () => {
+    const { visit, report } = await openVisit();
+    await visit.typeNotes('x'.repeat(TEXT_LIMITS.longNote + 1));
+    await visit.shareReport();
+    await report.findText(/too long to save/);
+    await report.cancel();
+
+    await visit.typeNotes('Shorter');
+    await visit.shareReport();
+
+    expect((await report.waitForSharedReport()).text).toContain('Shorter');
+  });
+
+  test('an Urdu device gets English, left to right, on screen and in the report', async () => {
+    const { visit, report } = await openVisit('ur-PK');
+
+    await visit.press('Share report');
+
+    const { html } = await report.waitForSharedReport();
+    expect(screen.root).toHaveStyle({ direction: 'ltr' });
+    expect(html).toContain('<html lang="en" dir="ltr">');
+  });
 });

@@ -78,7 +78,7 @@ async function convertToPdf(
   }
 }
 
-/** Resolves to the path of a PDF that lasts until the next launch. Rejects with ReportCancelledError once `job.signal` aborts. */
+/** Resolves to the path of a PDF that lasts until the next launch. After `job.signal` aborts, the next step rejects with ReportCancelledError. */
 export function createReport(
   runtime: AppRuntime,
   subject: ReportSubject,
