@@ -9,15 +9,21 @@ export function selectOpenIssueIds(projectIdExpression: string): string {
     GROUP BY issue_id HAVING max(done) = 0`;
 }
 
-/** SQL for the lowest visit number among the items that share the issue of `item`. */
-export function selectFirstVisitNumber(condition = '1'): string {
-  return `(SELECT min(visits.number)
+/** SQL for `column` of the earliest item that shares the issue of `item` and meets `condition`. */
+function selectFromFirstCopy(column: string, condition = '1'): string {
+  return `(SELECT ${column}
     FROM checklist_items AS copy CROSS JOIN visits ON visits.id = copy.visit_id
     WHERE copy.project_id = item.project_id AND copy.issue_id = item.issue_id
-      AND copy.issue_id IS NOT NULL AND ${condition})`;
+      AND copy.issue_id IS NOT NULL AND ${condition}
+    ORDER BY visits.number LIMIT 1)`;
 }
 
-/** Oldest first. */
+/** SQL for the lowest visit number among the items that share the issue of `item`. */
+export function selectFirstVisitNumber(condition?: string): string {
+  return selectFromFirstCopy('visits.number', condition);
+}
+
+/** Oldest first; issues raised in the same visit keep that visit's order. */
 export function listOpenIssues(executor: SqlExecutor, projectId: string) {
   // With max(), SQLite takes the other columns from the row that has the maximum.
   return selectRows(
@@ -32,7 +38,7 @@ export function listOpenIssues(executor: SqlExecutor, projectId: string) {
        ON item.project_id = ? AND item.issue_id = open_issue.issue_id AND item.issue_id IS NOT NULL
      CROSS JOIN visits ON visits.id = item.visit_id
      GROUP BY item.issue_id
-     ORDER BY first_visit_number, item.sort_order`,
+     ORDER BY first_visit_number, ${selectFromFirstCopy('copy.sort_order')}`,
     [projectId, projectId],
   );
 }
