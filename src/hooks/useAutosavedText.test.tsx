@@ -40,16 +40,21 @@ test.each([
   ['stored', 'Drips at the lower bolts'],
   ['over-limit', 'x'.repeat(TEXT_LIMITS.shortNote + 1)],
   ['cleared', ''],
-])('a remounted row shows its %s text, not the text that was read', async (_kind, text) => {
-  const rerender = await typeNote(text);
+])(
+  'a remounted row shows its %s text, not the text that was read',
+  async (_kind, text) => {
+    const rerender = await typeNote(text);
 
-  await rerender({ rowKey: 1 });
+    await rerender({ rowKey: 1 });
 
-  expect(screen.getByTestId('note')).toHaveDisplayValue(text);
-});
+    expect(screen.getByTestId('note')).toHaveDisplayValue(text);
+  },
+);
 
 test('a reopened screen shows the text that could not be stored', async () => {
-  const rerender = await typeNote('Leaks', () => Promise.reject(new Error('disk I/O error')));
+  const rerender = await typeNote('Leaks', () =>
+    Promise.reject(new Error('disk I/O error')),
+  );
 
   await rerender({ screenKey: 1 });
 

@@ -27,7 +27,7 @@ export function useDoneCount(entries: readonly ChecklistEntry[]): number {
   );
 }
 
-/** One row's tick and flag. `onError` is told of each write that fails. */
+/** One row's tick and flag. `onError` is told of a failed tick or flag; a failed `unflag` rejects. */
 export function useChecklistItem(
   entry: ChecklistEntry,
   onError: (error: unknown) => void,
@@ -66,7 +66,8 @@ export function useChecklistItem(
       );
     },
     flag: () => writeItem(false, runtime => flagItem(runtime, entry), true),
-    unflag: () => writeItem(done, runtime => unflagItem(runtime, entry), true),
+    unflag: () =>
+      writeEdit(runtime => unflagItem(runtime, entry), { reloadsVisit: true }),
   };
 }
 

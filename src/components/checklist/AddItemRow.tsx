@@ -53,7 +53,7 @@ export function AddItemRow({
             accessibilityHint={error}
             value={value}
             returnKeyType="next"
-            submitBehavior="submit"
+            blurOnSubmit={false}
             onChangeText={onChangeText}
             onSubmitEditing={
               value === '' ? () => setIsEditing(false) : onSubmit

@@ -141,7 +141,6 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     justifyContent: 'center',
   },
   details: {
-    gap: spacing.sm,
     paddingStart: LABEL_INSET,
     paddingEnd: spacing.md,
     paddingBottom: spacing.md,

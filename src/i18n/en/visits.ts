@@ -74,7 +74,7 @@ export const visits = {
   delete: {
     action: 'Delete visit',
     title: 'Delete visit {{number}}?',
-    message: 'Deleted with it: {{contents}}. This cannot be undone.',
+    message: 'This also deletes {{contents}}. It cannot be undone.',
     notes: 'its notes',
     reopenedIssues_one:
       '{{count}} issue that was fixed in this visit will reopen.',

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChecklistRow } from '../../components/checklist/ChecklistRow';
+import { ItemNoteField } from '../../components/checklist/ItemNoteField';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
-import { TextField } from '../../components/ui/TextField';
 import { canUnflag, getIssueStatus } from '../../domain/issues';
 import type { ChecklistEntry } from '../../domain/summaries';
 import { useChecklistItem, useItemNote } from '../../hooks/useChecklistItem';
@@ -13,17 +13,8 @@ import type { AddPhotos } from './useAddPhotos';
 import { ItemThumbnails } from './VisitPhotoRows';
 import type { PhotoCell } from './visitRows';
 
-function ItemNoteField({ entry }: { entry: ChecklistEntry }) {
-  const { t } = useTranslation();
-  return (
-    <TextField
-      {...useItemNote(entry)}
-      multiline
-      hideLabel
-      label={t('visits.issue.note', { label: entry.label })}
-      placeholder={t('visits.issue.notePlaceholder')}
-    />
-  );
+function ItemNote({ entry }: { entry: ChecklistEntry }) {
+  return <ItemNoteField {...useItemNote(entry)} itemLabel={entry.label} />;
 }
 
 interface VisitChecklistRowProps {
@@ -45,19 +36,26 @@ export const VisitChecklistRow = memo(function VisitChecklistRowContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
+
+  function reportFailure(error: unknown) {
+    showSnackbar({
+      message: t('visits.checklist.changeNotSaved', {
+        label: isolateText(entry.label),
+        cause: describeError(error, t),
+      }),
+    });
+  }
+
   const item = useChecklistItem(entry, error => {
     // While the screen is open, its banner reports the failure.
     if (!navigation.isFocused()) {
-      showSnackbar({
-        message: t('visits.checklist.changeNotSaved', {
-          label: isolateText(entry.label),
-          cause: describeError(error, t),
-        }),
-      });
+      reportFailure(error);
     }
   });
   const issue = getIssueStatus(entry, item.done, visitNumber);
-  const unflag = canUnflag(entry) ? item.unflag : undefined;
+  const unflag = canUnflag(entry)
+    ? () => item.unflag().catch(reportFailure)
+    : undefined;
 
   return (
     <ChecklistRow
@@ -65,9 +63,7 @@ export const VisitChecklistRow = memo(function VisitChecklistRowContent({
       done={item.done}
       isFirst={isFirst}
       issue={issue}
-      noteField={
-        (issue !== null || item.hasNote) && <ItemNoteField entry={entry} />
-      }
+      noteField={(issue !== null || item.hasNote) && <ItemNote entry={entry} />}
       thumbnails={cells && <ItemThumbnails cells={cells} />}
       onToggleDone={item.toggleDone}
       onToggleFlag={issue ? unflag : item.flag}

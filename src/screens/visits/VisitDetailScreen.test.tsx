@@ -9,10 +9,18 @@ import {
   buildVisit,
   readRecords,
 } from '../../../test/support/records';
-import { buildItems, failStatements, openVisit, project, visit } from '../../../test/support/visitScreen';
+import {
+  buildItems,
+  failStatements,
+  openVisit,
+  project,
+  visit,
+} from '../../../test/support/visitScreen';
 
 test('a deleted visit says so', async () => {
-  const page = await launchAtRoute(createDevice(), 'VisitDetail', { visitId: 'deleted' });
+  const page = await launchAtRoute(createDevice(), 'VisitDetail', {
+    visitId: 'deleted',
+  });
 
   expect(await page.findText('This record was deleted')).toBeOnTheScreen();
 });
@@ -26,7 +34,9 @@ describe('date and time', () => {
   });
 
   test('a visit recorded in another offset shows the time on site and names the offset', async () => {
-    const { page } = await openVisit({ visits: [{ ...visit, utcOffsetMinutes: 330 }] });
+    const { page } = await openVisit({
+      visits: [{ ...visit, utcOffsetMinutes: 330 }],
+    });
 
     expect(page.queryText('Sat, Jan 9, 2027, 12:10 PM')).toBeOnTheScreen();
     expect(page.queryText('Site time, UTC+5:30')).toBeOnTheScreen();
@@ -63,7 +73,9 @@ describe('date and time', () => {
 
     await page.toggleItem('Valves');
 
-    expect(await page.findText('Last edited Jan 10, 2027, 9:40 AM')).toBeOnTheScreen();
+    expect(
+      await page.findText('Last edited Jan 10, 2027, 9:40 AM'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -77,11 +89,15 @@ describe('deleting', () => {
 
     await page.askToDelete();
 
-    expect(page.queryText(/2 checklist items, 1 photo and 1 signature/)).toBeOnTheScreen();
+    expect(
+      page.queryText(/2 checklist items, 1 photo and 1 signature/),
+    ).toBeOnTheScreen();
   });
 
   test('the confirmation warns of an issue that would disappear', async () => {
-    const { page } = await openVisit({ checklistItems: buildItems(['Valves']) });
+    const { page } = await openVisit({
+      checklistItems: buildItems(['Valves']),
+    });
     await page.flagItem('Valves');
 
     await page.askToDelete();
@@ -94,7 +110,10 @@ describe('deleting', () => {
     const issue = { label: 'Valves', issueId: 'leak' };
     const { page } = await openVisit({
       visits: [firstVisit, { ...visit, number: 2 }],
-      checklistItems: [buildChecklistItem(firstVisit, issue), ...buildItems([issue])],
+      checklistItems: [
+        buildChecklistItem(firstVisit, issue),
+        ...buildItems([issue]),
+      ],
     });
     await page.toggleItem('Valves');
 
@@ -108,7 +127,9 @@ describe('deleting', () => {
 
     await page.deleteVisit(Page);
 
-    await waitFor(() => expect(screen.queryByTestId('save-status')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByTestId('save-status')).not.toBeOnTheScreen(),
+    );
     expect((await readRecords(device)).visits).toEqual([]);
   });
 
@@ -118,6 +139,8 @@ describe('deleting', () => {
 
     await page.deleteVisit(Page);
 
-    expect(await page.findText(page.t('common.errors.unknown'))).toBeOnTheScreen();
+    expect(
+      await page.findText(page.t('common.errors.unknown')),
+    ).toBeOnTheScreen();
   });
 });

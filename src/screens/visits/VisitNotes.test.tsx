@@ -2,7 +2,11 @@ import { act } from '@testing-library/react-native';
 import { AppState, StyleSheet } from 'react-native';
 import { Page } from '../../../test/pages/Page';
 import { readRecords } from '../../../test/support/records';
-import { failStatements, openVisit, visit } from '../../../test/support/visitScreen';
+import {
+  failStatements,
+  openVisit,
+  visit,
+} from '../../../test/support/visitScreen';
 import { TEXT_LIMITS } from '../../domain/limits';
 
 const NOTES = 'Crack at grid B4';
@@ -44,7 +48,8 @@ describe('the last text typed is stored without waiting for a pause', () => {
   test('before the camera opens', async () => {
     const { device, page } = await typeWithoutPause();
     const notesAtCameraOpen = new Promise(resolve => {
-      device.services.photoPicker.takePhoto = () => new Promise(() => resolve(readNotes(device)));
+      device.services.photoPicker.takePhoto = () =>
+        new Promise(() => resolve(readNotes(device)));
     });
 
     await page.press('Camera');
@@ -96,19 +101,28 @@ test('Back asks before dropping over-limit notes', async () => {
 
   await page.press('Back');
 
-  expect(await page.findText(page.t('visits.unstoredText.tooLong'))).toBeOnTheScreen();
+  expect(
+    await page.findText(page.t('visits.unstoredText.tooLong')),
+  ).toBeOnTheScreen();
 });
 
 test.each(['en', 'ar'])(
   'in the %s interface, each paragraph of the notes is left to take its own direction',
   async languageTag => {
     const notes = 'تم فحص العمود C-12.\nCheck slab (level 2).';
-    const { page } = await openVisit({ visits: [{ ...visit, notes }] }, { languageTag });
+    const { page } = await openVisit(
+      { visits: [{ ...visit, notes }] },
+      { languageTag },
+    );
 
     const { direction, writingDirection, textAlign } = StyleSheet.flatten(
       (await page.findNotes()).props.style,
     );
 
-    expect([direction, writingDirection, textAlign]).toEqual([undefined, undefined, undefined]);
+    expect([direction, writingDirection, textAlign]).toEqual([
+      undefined,
+      undefined,
+      undefined,
+    ]);
   },
 );

@@ -5,31 +5,59 @@ import { VisitPage } from '../../../test/pages/VisitPage';
 import { createDevice } from '../../../test/support/device';
 import { createJpeg, readImageMetadata } from '../../../test/support/images';
 import { launchAtRoute, relaunchApp } from '../../../test/support/launchApp';
-import { buildPhoto, locateMediaFile, readRecords, seedRecords } from '../../../test/support/records';
-import { buildItems, openVisit, project, visit } from '../../../test/support/visitScreen';
+import {
+  buildPhoto,
+  locateMediaFile,
+  readRecords,
+  seedRecords,
+} from '../../../test/support/records';
+import {
+  buildItems,
+  openVisit,
+  project,
+  visit,
+} from '../../../test/support/visitScreen';
 import { VISIT_LIMITS } from '../../domain/limits';
 
-const buildPhotos = count => Array.from({ length: count }, () => buildPhoto(visit));
+const buildPhotos = count =>
+  Array.from({ length: count }, () => buildPhoto(visit));
 
 describe('tiles', () => {
   test('a tile shows a thumbnail of the marked image', async () => {
-    const photo = buildPhoto(visit, { width: 2048, height: 1536, markedPath: 'photos/marked.jpg' });
+    const photo = buildPhoto(visit, {
+      width: 2048,
+      height: 1536,
+      markedPath: 'photos/marked.jpg',
+    });
     const { page } = await openVisit({ photos: [photo] });
 
     const tile = await page.findPhoto(1, { isMarked: true });
 
-    const { uri } = await waitFor(() => within(tile).UNSAFE_getByType(Image).props.source);
+    const { uri } = await waitFor(
+      () => within(tile).UNSAFE_getByType(Image).props.source,
+    );
     expect(uri).toMatch(/marked\.jpg$/);
-    expect(await readImageMetadata(uri.replace('file://', ''))).toMatchObject({ width: 480 });
+    expect(await readImageMetadata(uri.replace('file://', ''))).toMatchObject({
+      width: 480,
+    });
   });
 
   test('a missing file shows a labelled placeholder', async () => {
     const device = createDevice();
     const photo = buildPhoto(visit);
-    await seedRecords(device, { projects: [project], visits: [visit], photos: [photo] });
+    await seedRecords(device, {
+      projects: [project],
+      visits: [visit],
+      photos: [photo],
+    });
     fs.rmSync(await locateMediaFile(device, photo.originalPath));
 
-    const page = await launchAtRoute(device, 'VisitDetail', { visitId: visit.id }, VisitPage);
+    const page = await launchAtRoute(
+      device,
+      'VisitDetail',
+      { visitId: visit.id },
+      VisitPage,
+    );
 
     expect(await page.findText('File missing')).toBeOnTheScreen();
   });
@@ -53,7 +81,10 @@ describe('tiles', () => {
 describe('photos that are not saved', () => {
   async function fillStorageAtThirdPhoto() {
     const { device, page } = await openVisit();
-    device.services.fileStore.failNextWrite({ pathPattern: /\/media\/.*\/photos\//, skipCount: 2 });
+    device.services.fileStore.failNextWrite({
+      pathPattern: /\/media\/.*\/photos\//,
+      skipCount: 2,
+    });
     await page.pickPhotos(Array(5).fill(await createJpeg()));
     return { device, page };
   }
@@ -62,7 +93,9 @@ describe('photos that are not saved', () => {
     const { page } = await fillStorageAtThirdPhoto();
 
     expect(await page.findText('3 photos were not saved')).toBeOnTheScreen();
-    expect(page.queryText(page.t('common.errors.storageFull'))).toBeOnTheScreen();
+    expect(
+      page.queryText(page.t('common.errors.storageFull')),
+    ).toBeOnTheScreen();
   });
 
   test("the message's Retry stores them all", async () => {
@@ -95,25 +128,35 @@ describe('photos that are not saved', () => {
   });
 
   test('a pick past the limit says how many were left out', async () => {
-    const { page } = await openVisit({ photos: buildPhotos(VISIT_LIMITS.photos - 1) });
+    const { page } = await openVisit({
+      photos: buildPhotos(VISIT_LIMITS.photos - 1),
+    });
 
     await page.pickPhotos(Array(3).fill(await createJpeg()));
 
-    expect(await page.findText(/^2 photos were left out\. A visit holds up to 300/)).toBeOnTheScreen();
+    expect(
+      await page.findText(/^2 photos were left out\. A visit holds up to 300/),
+    ).toBeOnTheScreen();
   });
 });
 
 describe('a picker that does not open', () => {
-  test.each(['Camera', 'Gallery'])('denied access to the %s leads to the settings', async name => {
-    const { device, page } = await openVisit();
-    const openAppSettings = jest.spyOn(device.services.urlOpener, 'openAppSettings');
-    device.services.photoPicker.outcome = 'denied';
+  test.each(['Camera', 'Gallery'])(
+    'denied access to the %s leads to the settings',
+    async name => {
+      const { device, page } = await openVisit();
+      const openAppSettings = jest.spyOn(
+        device.services.urlOpener,
+        'openAppSettings',
+      );
+      device.services.photoPicker.outcome = 'denied';
 
-    await page.press(name);
-    await page.press('Open settings');
+      await page.press(name);
+      await page.press('Open settings');
 
-    expect(openAppSettings).toHaveBeenCalledTimes(1);
-  });
+      expect(openAppSettings).toHaveBeenCalledTimes(1);
+    },
+  );
 
   test('an unavailable camera is reported', async () => {
     const { device, page } = await openVisit();
@@ -121,7 +164,9 @@ describe('a picker that does not open', () => {
 
     await page.press('Camera');
 
-    expect(await page.findText(page.t('visits.photos.camera.unavailable'))).toBeOnTheScreen();
+    expect(
+      await page.findText(page.t('visits.photos.camera.unavailable')),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -138,7 +183,8 @@ describe('process death behind the camera', () => {
     }
     await page.typeNotes('Level 2');
     const cameraOpened = new Promise(resolve => {
-      device.services.photoPicker.takePhoto = () => new Promise(() => resolve());
+      device.services.photoPicker.takePhoto = () =>
+        new Promise(() => resolve());
     });
     await page.press('Camera');
     await act(() => cameraOpened);
@@ -152,7 +198,9 @@ describe('process death behind the camera', () => {
     const page = await relaunchApp(device, VisitPage);
 
     expect(await page.findPhoto(5)).toBeOnTheScreen();
-    expect(page.listItems()).toEqual(labels.map(label => ({ label, done: true })));
+    expect(page.listItems()).toEqual(
+      labels.map(label => ({ label, done: true })),
+    );
     expect(await page.findNotes()).toHaveDisplayValue('Level 2');
     await page.waitForStatus('saved');
   });
@@ -162,6 +210,8 @@ describe('process death behind the camera', () => {
 
     const page = await relaunchApp(device, VisitPage);
 
-    expect(await page.findText(page.t('common.capture.lost'))).toBeOnTheScreen();
+    expect(
+      await page.findText(page.t('common.capture.lost')),
+    ).toBeOnTheScreen();
   });
 });

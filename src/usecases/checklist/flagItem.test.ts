@@ -1,5 +1,11 @@
 import { createDevice } from '../../../test/support/device';
-import { buildChecklistItem, buildProject, buildVisit, readRecords, seedRecords } from '../../../test/support/records';
+import {
+  buildChecklistItem,
+  buildProject,
+  buildVisit,
+  readRecords,
+  seedRecords,
+} from '../../../test/support/records';
 import { flagItem, unflagItem } from './flagItem';
 
 const project = buildProject();
@@ -21,18 +27,31 @@ async function createDeviceWithItems(checklistItems) {
 
 /** Flags a ticked item of the second visit, beside `otherItems`, and resolves to it as stored. */
 async function flagBeside(otherItems, label = leak.label) {
-  const item = buildChecklistItem(secondVisit, { label, done: true, doneAt: secondVisit.startedAt });
+  const item = buildChecklistItem(secondVisit, {
+    label,
+    done: true,
+    doneAt: secondVisit.startedAt,
+  });
   const device = await createDeviceWithItems([...otherItems, item]);
   await flagItem(device.runtime, item);
-  return (await readRecords(device)).checklistItems.find(({ id }) => id === item.id);
+  return (await readRecords(device)).checklistItems.find(
+    ({ id }) => id === item.id,
+  );
 }
 
 test('flagging gives an item an issue and unticks it', async () => {
-  expect(await flagBeside([])).toMatchObject({ issueId: expect.any(String), done: false, doneAt: null });
+  expect(await flagBeside([])).toMatchObject({
+    issueId: expect.any(String),
+    done: false,
+    doneAt: null,
+  });
 });
 
 test('a flagged item joins an open issue whose label differs only in case, spaces and digit script', async () => {
-  const item = await flagBeside([buildChecklistItem(firstVisit, leak)], 'FLANGE  ٢');
+  const item = await flagBeside(
+    [buildChecklistItem(firstVisit, leak)],
+    'FLANGE  ٢',
+  );
 
   expect(item.issueId).toBe('leak');
 });
@@ -41,15 +60,23 @@ test.each([
   ['is fixed', buildChecklistItem(firstVisit, { ...leak, done: true })],
   ['is already in this visit', buildChecklistItem(secondVisit, leak)],
   ['belongs to another project', buildChecklistItem(otherProjectVisit, leak)],
-])('a flagged item does not join an issue that %s', async (_case, otherItem) => {
-  const item = await flagBeside([otherItem]);
+])(
+  'a flagged item does not join an issue that %s',
+  async (_case, otherItem) => {
+    const item = await flagBeside([otherItem]);
 
-  expect(item.issueId).toEqual(expect.not.stringMatching('leak'));
-});
+    expect(item.issueId).toEqual(expect.not.stringMatching('leak'));
+  },
+);
 
 test('an issue with two items cannot be unflagged', async () => {
   const item = buildChecklistItem(secondVisit, leak);
-  const device = await createDeviceWithItems([buildChecklistItem(firstVisit, leak), item]);
+  const device = await createDeviceWithItems([
+    buildChecklistItem(firstVisit, leak),
+    item,
+  ]);
 
-  await expect(unflagItem(device.runtime, item)).rejects.toThrow('issueItemCount');
+  await expect(unflagItem(device.runtime, item)).rejects.toThrow(
+    'issueItemCount',
+  );
 });

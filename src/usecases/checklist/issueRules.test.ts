@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { createDevice } from '../../../test/support/device';
-import { buildProject, buildVisitType, buildVisitTypeItems, seedRecords } from '../../../test/support/records';
+import {
+  buildProject,
+  buildVisitType,
+  buildVisitTypeItems,
+  seedRecords,
+} from '../../../test/support/records';
 import { canUnflag, getIssueRemovalEffects } from '../../domain/issues';
 import { listChecklistEntries } from '../../repositories/checklistItems';
 import { listOpenIssues } from '../../repositories/issues';
@@ -14,8 +19,10 @@ const project = buildProject();
 const visitType = buildVisitType();
 
 /** The model is an array of visits `{ id, number, items }`. An issue is an object that its items share. */
-const listItems = visits => visits.flatMap(visit => visit.items.map(item => ({ ...item, visit })));
-const hasLabel = (item, label) => item.label.toLowerCase() === label.toLowerCase();
+const listItems = visits =>
+  visits.flatMap(visit => visit.items.map(item => ({ ...item, visit })));
+const hasLabel = (item, label) =>
+  item.label.toLowerCase() === label.toLowerCase();
 const createItem = label => ({ label, done: false, note: null, issue: null });
 
 function listModelIssues(visits) {
@@ -33,7 +40,8 @@ function listModelIssues(visits) {
   });
 }
 
-const listOpenModelIssues = visits => listModelIssues(visits).filter(({ isOpen }) => isOpen);
+const listOpenModelIssues = visits =>
+  listModelIssues(visits).filter(({ isOpen }) => isOpen);
 
 /** Removes `entries` through `remove`, and checks the warning that the user would have seen. */
 function checkRemovalEffects(visits, entries, remove) {
@@ -42,7 +50,9 @@ function checkRemovalEffects(visits, entries, remove) {
   const after = listModelIssues(visits);
   const wasOpen = issue => before.find(other => other.issue === issue).isOpen;
   expect(getIssueRemovalEffects(entries)).toEqual({
-    reopenedCount: after.filter(({ issue, isOpen }) => isOpen && !wasOpen(issue)).length,
+    reopenedCount: after.filter(
+      ({ issue, isOpen }) => isOpen && !wasOpen(issue),
+    ).length,
     removedCount: before.length - after.length,
   });
 }
@@ -51,7 +61,9 @@ function checkRemovalEffects(visits, entries, remove) {
 const ACTIONS = {
   async createVisit({ runtime, model }, { isOn }) {
     const items = TYPE_LABELS.map(createItem);
-    for (const { issue, label, note } of isOn ? listOpenModelIssues(model.visits) : []) {
+    for (const { issue, label, note } of isOn
+      ? listOpenModelIssues(model.visits)
+      : []) {
       const match = items.find(item => !item.issue && hasLabel(item, label));
       if (match) {
         Object.assign(match, { issue, note });
@@ -81,13 +93,17 @@ const ACTIONS = {
   async flag({ runtime, model, visit, item, entry }) {
     await flagItem(runtime, entry);
     const joinedIssue = listOpenModelIssues(model.visits).find(
-      ({ issue, label }) => hasLabel(item, label) && visit.items.every(other => other.issue !== issue),
+      ({ issue, label }) =>
+        hasLabel(item, label) &&
+        visit.items.every(other => other.issue !== issue),
     );
     item.issue ??= joinedIssue?.issue ?? {};
     item.done = false;
   },
   async unflag({ runtime, model, item, entry }) {
-    const modelIssue = listModelIssues(model.visits).find(({ issue }) => issue === item.issue);
+    const modelIssue = listModelIssues(model.visits).find(
+      ({ issue }) => issue === item.issue,
+    );
     expect(canUnflag(entry)).toBe(modelIssue?.itemCount === 1);
     if (canUnflag(entry)) {
       await unflagItem(runtime, entry);
@@ -95,17 +111,29 @@ const ACTIONS = {
     }
   },
   async deleteItem({ runtime, model, visit, item, entry }) {
-    await runtime.database.execute('DELETE FROM checklist_items WHERE id = ?', [entry.id]);
-    checkRemovalEffects(model.visits, [entry], () => visit.items.splice(visit.items.indexOf(item), 1));
+    await runtime.database.execute('DELETE FROM checklist_items WHERE id = ?', [
+      entry.id,
+    ]);
+    checkRemovalEffects(model.visits, [entry], () =>
+      visit.items.splice(visit.items.indexOf(item), 1),
+    );
   },
   async deleteVisit({ runtime, model, visit, entries }) {
     await deleteVisit(runtime, visit.id);
-    checkRemovalEffects(model.visits, entries, () => model.visits.splice(model.visits.indexOf(visit), 1));
+    checkRemovalEffects(model.visits, entries, () =>
+      model.visits.splice(model.visits.indexOf(visit), 1),
+    );
   },
 };
 
 const stepArbitrary = fc.record({
-  name: fc.constantFrom('flag', 'flag', 'tick', 'createVisit', ...Object.keys(ACTIONS)),
+  name: fc.constantFrom(
+    'flag',
+    'flag',
+    'tick',
+    'createVisit',
+    ...Object.keys(ACTIONS),
+  ),
   visitIndex: fc.nat(5),
   itemIndex: fc.nat(5),
   isOn: fc.constantFrom(true, true, false),
@@ -118,7 +146,12 @@ async function runStep(runtime, model, step) {
   }
   const entries = await listChecklistEntries(runtime.database, visit.id);
   const index = step.itemIndex % entries.length;
-  const target = { visit, entries, item: visit.items[index], entry: entries[index] };
+  const target = {
+    visit,
+    entries,
+    item: visit.items[index],
+    entry: entries[index],
+  };
   return ACTIONS[step.name]({ runtime, model, ...target }, step);
 }
 
@@ -128,12 +161,17 @@ async function expectDatabaseToMatch({ database }, { visits }) {
     expect(await listChecklistEntries(database, visit.id)).toMatchObject(
       visit.items.map(({ issue, ...fields }) => ({
         ...fields,
-        issueItemCount: issues.find(other => other.issue === issue)?.itemCount ?? 0,
+        issueItemCount:
+          issues.find(other => other.issue === issue)?.itemCount ?? 0,
       })),
     );
   }
   expect(await listOpenIssues(database, project.id)).toMatchObject(
-    listOpenModelIssues(visits).map(({ label, note, firstVisitNumber }) => ({ label, note, firstVisitNumber })),
+    listOpenModelIssues(visits).map(({ label, note, firstVisitNumber }) => ({
+      label,
+      note,
+      firstVisitNumber,
+    })),
   );
 }
 
@@ -141,20 +179,23 @@ test('after any sequence of actions, checklists and open issues match the model'
   const device = createDevice();
 
   await fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 20, maxLength: 30 }), async steps => {
-      await seedRecords(device, {
-        projects: [project],
-        visitTypes: [visitType],
-        visitTypeItems: buildVisitTypeItems(visitType, TYPE_LABELS),
-        visits: [],
-        checklistItems: [],
-      });
-      const model = { visits: [], lastNumber: 0 };
-      for (const step of steps) {
-        await runStep(device.runtime, model, step);
-        await expectDatabaseToMatch(device.runtime, model);
-      }
-    }),
+    fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 20, maxLength: 30 }),
+      async steps => {
+        await seedRecords(device, {
+          projects: [project],
+          visitTypes: [visitType],
+          visitTypeItems: buildVisitTypeItems(visitType, TYPE_LABELS),
+          visits: [],
+          checklistItems: [],
+        });
+        const model = { visits: [], lastNumber: 0 };
+        for (const step of steps) {
+          await runStep(device.runtime, model, step);
+          await expectDatabaseToMatch(device.runtime, model);
+        }
+      },
+    ),
     { seed: 20270110, numRuns: 40, endOnFailure: true },
   );
 });

@@ -1,5 +1,11 @@
 import { createDevice } from '../../../test/support/device';
-import { buildChecklistItem, buildProject, buildVisit, readRecords, seedRecords } from '../../../test/support/records';
+import {
+  buildChecklistItem,
+  buildProject,
+  buildVisit,
+  readRecords,
+  seedRecords,
+} from '../../../test/support/records';
 import { VisitLimitError } from '../../domain/errors';
 import { VISIT_LIMITS } from '../../domain/limits';
 import { appendItem } from '../checklist/checklistItems';
@@ -8,16 +14,26 @@ import { deleteVisit } from './deleteVisit';
 import { changeVisitDate } from './editVisit';
 
 const project = buildProject();
-const firstVisit = buildVisit(project, { startedAt: '2027-01-03T06:00:00.000Z' });
-const lastVisit = buildVisit(project, { number: 2, startedAt: '2027-01-08T06:00:00.000Z' });
+const firstVisit = buildVisit(project, {
+  startedAt: '2027-01-03T06:00:00.000Z',
+});
+const lastVisit = buildVisit(project, {
+  number: 2,
+  startedAt: '2027-01-08T06:00:00.000Z',
+});
 
 async function createDeviceWithVisits(checklistItems = []) {
   const device = createDevice();
-  await seedRecords(device, { projects: [project], visits: [firstVisit, lastVisit], checklistItems });
+  await seedRecords(device, {
+    projects: [project],
+    visits: [firstVisit, lastVisit],
+    checklistItems,
+  });
   return device;
 }
 
-const readLastVisitAt = async device => (await readRecords(device)).projects[0].lastVisitAt;
+const readLastVisitAt = async device =>
+  (await readRecords(device)).projects[0].lastVisitAt;
 
 test('moving the last visit before another makes that one the last', async () => {
   const device = await createDeviceWithVisits();
@@ -30,9 +46,14 @@ test('moving the last visit before another makes that one the last', async () =>
 test('a date change is rolled back when lastVisitAt cannot be stored', async () => {
   const device = await createDeviceWithVisits();
   device.beforeStatement = sql =>
-    sql.startsWith('UPDATE projects') && Promise.reject(new Error('disk I/O error'));
+    sql.startsWith('UPDATE projects') &&
+    Promise.reject(new Error('disk I/O error'));
 
-  const change = changeVisitDate(device.runtime, lastVisit.id, new Date('2027-01-01'));
+  const change = changeVisitDate(
+    device.runtime,
+    lastVisit.id,
+    new Date('2027-01-01'),
+  );
 
   await expect(change).rejects.toThrow('disk I/O error');
   expect((await readRecords(device)).visits).toContainEqual(lastVisit);
@@ -42,7 +63,9 @@ test('a date in the future is rejected', async () => {
   const device = await createDeviceWithVisits();
   const futureDate = new Date(device.services.clock.getNow().getTime() + 1);
 
-  await expect(changeVisitDate(device.runtime, lastVisit.id, futureDate)).rejects.toThrow(RangeError);
+  await expect(
+    changeVisitDate(device.runtime, lastVisit.id, futureDate),
+  ).rejects.toThrow(RangeError);
 });
 
 test('deleting the last visit makes the one before it the last', async () => {
@@ -78,8 +101,12 @@ test("a deleted visit's number is not reused", async () => {
 
 test('an item past the limit of a visit is rejected', async () => {
   const device = await createDeviceWithVisits(
-    Array.from({ length: VISIT_LIMITS.checklistItems }, () => buildChecklistItem(lastVisit)),
+    Array.from({ length: VISIT_LIMITS.checklistItems }, () =>
+      buildChecklistItem(lastVisit),
+    ),
   );
 
-  await expect(appendItem(device.runtime, lastVisit.id, 'Pumps')).rejects.toThrow(VisitLimitError);
+  await expect(
+    appendItem(device.runtime, lastVisit.id, 'Pumps'),
+  ).rejects.toThrow(VisitLimitError);
 });
