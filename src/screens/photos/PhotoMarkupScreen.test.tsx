@@ -202,6 +202,18 @@ test('a pointer move renders nothing and runs no statement', async () => {
   expect(page.device.statements).toEqual([]);
 });
 
+test('a stroke is rendered once the finger lifts', async () => {
+  const page = await openMarkup();
+  await sendTouches(MARKUP_GESTURE_ID, 'Down', [[20, 50]]);
+
+  const renderCount = await countRenderedViews(() =>
+    sendTouches(MARKUP_GESTURE_ID, 'Up', [[20, 50]]),
+  );
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(await page.findControl('Undo')).toBeEnabled();
+});
+
 test('Undo takes back only the last stroke', async () => {
   const page = await openMarkup();
   await page.draw('pen', DIAGONAL);

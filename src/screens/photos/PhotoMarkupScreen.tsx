@@ -19,11 +19,8 @@ export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>) {
       <StatusBar barStyle="light-content" />
       <Screen insetTop style={styles.screen}>
         {photo ? (
-          // A cached row can precede the current one; the key then starts the editor afresh.
-          <MarkupEditor
-            key={`${photo.markedPath}:${photo.caption}`}
-            photo={photo}
-          />
+          // Unsaved strokes and decoded images belong to one marked file.
+          <MarkupEditor key={photo.markedPath} photo={photo} />
         ) : (
           <>
             <MarkupHeader onClose={goBack} />

@@ -88,9 +88,8 @@ test('the signer sees the project, the visit and what it records, queued photos 
 
   const page = await openCapture(device);
 
-  expect(
-    await page.findText('Pump Station 3 · Visit 12 · Jan 9, 2027'),
-  ).toBeVisible();
+  expect(await page.findText('Pump Station 3')).toBeVisible();
+  expect(await page.findText('· Visit 12 · Jan 9, 2027')).toBeVisible();
   expect(await page.findText('1 of 2 done · 1 issue · 2 photos')).toBeVisible();
 });
 

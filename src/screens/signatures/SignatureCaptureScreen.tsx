@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { VisitReference } from '../../components/signature/VisitReference';
 import { Button } from '../../components/ui/Button';
 import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -8,9 +9,6 @@ import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { VISIT_LIMITS } from '../../domain/limits';
 import { useVisitToSign } from '../../hooks/useAttendances';
-import { joinDetails } from '../../i18n/bidi';
-import { formatSiteTime } from '../../i18n/formatDate';
-import { useLanguage } from '../../i18n/useLanguage';
 import type { ScreenProps } from '../../navigation/routes';
 import { SignatureForm } from './SignatureForm';
 
@@ -18,22 +16,9 @@ export function SignatureCaptureScreen({
   route,
 }: ScreenProps<'SignatureCapture'>) {
   const { t } = useTranslation();
-  const { language } = useLanguage();
   const { goBack } = useNavigation();
   const query = useVisitToSign(route.params.visitId);
   const { data } = query;
-
-  function formatSubtitle() {
-    if (!data) {
-      return '';
-    }
-    const { number, startedAt, utcOffsetMinutes } = data.visit;
-    return joinDetails([
-      data.projectName,
-      t('common.visitNumber', { number }),
-      formatSiteTime({ at: startedAt, utcOffsetMinutes }, 'date', language),
-    ]);
-  }
 
   function renderBody() {
     if (!data) {
@@ -68,7 +53,11 @@ export function SignatureCaptureScreen({
     <Screen>
       <StackHeader
         title={t('signatures.title')}
-        subtitle={formatSubtitle()}
+        subtitle={
+          data && (
+            <VisitReference projectName={data.projectName} visit={data.visit} />
+          )
+        }
         onBack={goBack}
       />
       {renderBody()}
