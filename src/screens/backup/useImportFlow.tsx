@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { createContext, useContext } from 'react';
 
 interface ImportFlow {
@@ -9,10 +8,10 @@ interface ImportFlow {
 
 export const ImportFlowContext = createContext<ImportFlow | null>(null);
 
-export function useImportFlow(): ImportFlow & { importDialog: ReactNode } {
+export function useImportFlow(): ImportFlow {
   const importFlow = useContext(ImportFlowContext);
   if (!importFlow) {
     throw new Error('useImportFlow requires an ImportFlowProvider ancestor');
   }
-  return { ...importFlow, importDialog: null };
+  return importFlow;
 }
