@@ -4,7 +4,13 @@ const importPlugin = require('eslint-plugin-import');
 /** The layers that each directory of src/ may import, besides SHARED_LAYERS. */
 const ALLOWED_LAYERS = {
   navigation: ['screens', 'components', 'hooks'],
-  screens: ['components', 'hooks', 'navigation/routes'],
+  // The last one is in screens/reports/, whose relative path looks like the reports layer.
+  screens: [
+    'components',
+    'hooks',
+    'navigation/routes',
+    'reports/useShareReport',
+  ],
   components: ['drawing', 'hooks/useMediaUri', 'hooks/useDateTimeInput'],
   hooks: ['context', 'usecases', 'repositories'],
   context: ['usecases', 'repositories'],
