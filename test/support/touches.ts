@@ -27,17 +27,21 @@ export function sendTouches(gestureId, phase, points, changedIndex = 0) {
   );
 }
 
+/** Moves a finger that is already down along a straight line. */
+export async function moveFinger(gestureId, [x, y], [endX, endY]) {
+  for (let step = 1; step <= MOVE_COUNT_PER_SEGMENT; step++) {
+    const ratio = step / MOVE_COUNT_PER_SEGMENT;
+    await sendTouches(gestureId, 'Move', [
+      [x + (endX - x) * ratio, y + (endY - y) * ratio],
+    ]);
+  }
+}
+
 /** Drags one finger along straight segments through `points`. One point is a tap. */
 export async function drawStroke(gestureId, points) {
   await sendTouches(gestureId, 'Down', [points[0]]);
-  for (const [index, [endX, endY]] of points.slice(1).entries()) {
-    const [x, y] = points[index];
-    for (let step = 1; step <= MOVE_COUNT_PER_SEGMENT; step++) {
-      const ratio = step / MOVE_COUNT_PER_SEGMENT;
-      await sendTouches(gestureId, 'Move', [
-        [x + (endX - x) * ratio, y + (endY - y) * ratio],
-      ]);
-    }
+  for (const [index, point] of points.slice(1).entries()) {
+    await moveFinger(gestureId, points[index], point);
   }
   await sendTouches(gestureId, 'Up', [points.at(-1)]);
 }

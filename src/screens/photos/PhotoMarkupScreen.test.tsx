@@ -15,7 +15,11 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
-import { drawStroke, sendTouches } from '../../../test/support/touches';
+import {
+  drawStroke,
+  moveFinger,
+  sendTouches,
+} from '../../../test/support/touches';
 
 const project = buildProject();
 const visit = buildVisit(project);
@@ -192,11 +196,9 @@ test('a pointer move renders nothing and runs no statement', async () => {
   await sendTouches(MARKUP_GESTURE_ID, 'Down', [[20, 50]]);
   page.device.statements.length = 0;
 
-  const renderCount = await countRenderedViews(async () => {
-    for (let x = 25; x < 300; x += 5) {
-      await sendTouches(MARKUP_GESTURE_ID, 'Move', [[x, 50]]);
-    }
-  });
+  const renderCount = await countRenderedViews(() =>
+    moveFinger(MARKUP_GESTURE_ID, [20, 50], [300, 50]),
+  );
 
   expect(renderCount).toBe(0);
   expect(page.device.statements).toEqual([]);

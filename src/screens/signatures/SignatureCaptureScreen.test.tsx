@@ -21,7 +21,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
-import { sendTouches } from '../../../test/support/touches';
+import { moveFinger, sendTouches } from '../../../test/support/touches';
 import { insertPendingPhotos } from '../../repositories/pendingPhotos';
 
 const project = buildProject();
@@ -216,11 +216,9 @@ test('a pointer move renders nothing and runs no statement', async () => {
   await sendTouches(SIGNATURE_GESTURE_ID, 'Down', [[20, 50]]);
   page.device.statements.length = 0;
 
-  const renderCount = await countRenderedViews(async () => {
-    for (let x = 25; x < 300; x += 5) {
-      await sendTouches(SIGNATURE_GESTURE_ID, 'Move', [[x, 50]]);
-    }
-  });
+  const renderCount = await countRenderedViews(() =>
+    moveFinger(SIGNATURE_GESTURE_ID, [20, 50], [300, 50]),
+  );
 
   expect(renderCount).toBe(0);
   expect(page.device.statements).toEqual([]);
