@@ -1,12 +1,12 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext';
-import type { SqlExecutor } from '../database/executor';
-import { getMediaDirectoryName } from '../repositories/mediaDirectory';
+import { openDatabase } from '../usecases/openDatabase';
+import type { StorageContext } from '../usecases/storageContext';
 
-export function createMediaDirectoryQuery(database: SqlExecutor) {
+export function createMediaDirectoryQuery(context: StorageContext) {
   return queryOptions({
     queryKey: ['mediaDirectoryName'],
-    queryFn: () => getMediaDirectoryName(database),
+    queryFn: () => openDatabase(context),
     staleTime: Infinity,
     gcTime: Infinity,
   });
@@ -15,7 +15,7 @@ export function createMediaDirectoryQuery(database: SqlExecutor) {
 /** Opens the database with the one read that every image needs. */
 export function useDatabaseStatus() {
   const { status, error, refetch } = useQuery(
-    createMediaDirectoryQuery(useRuntime().database),
+    createMediaDirectoryQuery(useRuntime()),
   );
   return { status, error, retry: refetch };
 }

@@ -23,7 +23,7 @@ export function useMediaUri(
     queryKey: ['mediaUri', mediaPath, size],
     async queryFn() {
       const directoryName = await queryClient.ensureQueryData(
-        createMediaDirectoryQuery(runtime.database),
+        createMediaDirectoryQuery(runtime),
       );
       const storedPath = `${directoryName}/${mediaPath}`;
       return size === 'thumbnail'

@@ -33,13 +33,22 @@ export function createSqliteBridge(engine, resolvePath) {
   const databases = new Map();
 
   return {
-    open({ name }, onSuccess) {
+    /** As on both platforms, a file whose schema cannot be read does not open. */
+    open({ name }, onSuccess, onError) {
       if (!databases.has(name)) {
         const filePath = resolvePath(name);
         const bytes = fs.existsSync(filePath)
           ? fs.readFileSync(filePath)
           : undefined;
-        databases.set(name, new engine.Database(bytes));
+        const database = new engine.Database(bytes);
+        try {
+          database.run('SELECT count(*) FROM sqlite_master');
+        } catch {
+          database.close();
+          onError('Unable to open database');
+          return;
+        }
+        databases.set(name, database);
       }
       onSuccess('Database opened');
     },

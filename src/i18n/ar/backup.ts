@@ -1,7 +1,5 @@
 export const backup = {
   sectionTitle: 'بياناتك',
-  onlyCopy:
-    'سجلاتك محفوظة على هذا الهاتف فقط، ولا نسخة أخرى منها إلا ما تصدّره بنفسك.',
   keepOpen: 'أبقِ التطبيق مفتوحًا حتى تنتهي العملية.',
   size: { megabytes: '{{size}} ميغابايت', gigabytes: '{{size}} غيغابايت' },
   shortfall:

@@ -1,7 +1,5 @@
 export const backup = {
   sectionTitle: 'Your data',
-  onlyCopy:
-    'Your records are only on this phone. An exported backup is the only other copy.',
   keepOpen: 'Keep Jawla open until this finishes.',
   size: { megabytes: '{{size}} MB', gigabytes: '{{size}} GB' },
   shortfall:

@@ -1,24 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
+import { View } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Spinner } from '../../components/ui/Spinner';
+import type { Settings } from '../../domain/entities';
 import { useClock } from '../../hooks/useClock';
-import { useSettings } from '../../hooks/useSettings';
 import { formatSiteTime } from '../../i18n/formatDate';
 import { useLanguage } from '../../i18n/useLanguage';
-import { spacing } from '../../theme/tokens';
 import { useExportFlow } from './useExportFlow';
 import { useImportFlow } from './useImportFlow';
 
-/** It works without the settings row, because import is the way out of a damaged database. */
-export function BackupSection() {
+interface BackupSectionProps {
+  /** Absent when the settings cannot be read; import is then the way out. */
+  settings?: Pick<Settings, 'lastBackupAt'>;
+}
+
+export function BackupSection({ settings }: BackupSectionProps) {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const clock = useClock();
-  const { data: settings } = useSettings();
   const { startExport, isSaving, exportDialogs } = useExportFlow();
   const { startImport, isPicking } = useImportFlow();
   const isBusy = isSaving || isPicking;
@@ -62,12 +63,7 @@ export function BackupSection() {
           onPress={startImport}
         />
       </ListGroup>
-      <AppText variant="caption" tone="muted" style={styles.note}>
-        {t('backup.onlyCopy')}
-      </AppText>
       {exportDialogs}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ note: { marginTop: spacing.sm } });

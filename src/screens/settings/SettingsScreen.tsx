@@ -52,7 +52,7 @@ export function SettingsScreen() {
         <FormScrollView>
           <VisitsSection settings={query.data} />
           <RemindersSection settings={query.data} />
-          <BackupSection />
+          <BackupSection settings={query.data} />
           <ListGroup>
             <ListRow
               icon="language-outline"
@@ -70,7 +70,14 @@ export function SettingsScreen() {
           </AppText>
         </FormScrollView>
       ) : (
-        <QueryFallback query={query} skeleton={<ListSkeleton shape="row" />} />
+        <FormScrollView>
+          <QueryFallback
+            compact
+            query={query}
+            skeleton={<ListSkeleton shape="row" />}
+          />
+          {query.error && <BackupSection />}
+        </FormScrollView>
       )}
     </Screen>
   );
