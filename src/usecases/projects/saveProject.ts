@@ -6,6 +6,7 @@ import {
   insertProjects,
   updateProject,
 } from '../../repositories/projects';
+import { endStalePeriod } from '../reminders/endStalePeriod';
 import type { StorageContext } from '../storageContext';
 
 /** Resolves to the new project's id. */
@@ -39,5 +40,8 @@ export function editProject(
     }
     const updatedAt = services.clock.getNow().toISOString();
     await updateProject(transaction, projectId, { ...fields, updatedAt });
+    if (fields.status !== 'active') {
+      await endStalePeriod(transaction, projectId);
+    }
   });
 }

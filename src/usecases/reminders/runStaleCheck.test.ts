@@ -5,6 +5,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { editProject } from '../projects/saveProject';
 import { createVisit } from '../visits/createVisit';
 import { deleteVisit } from '../visits/deleteVisit';
 import { registerBackgroundCheck } from './registerBackgroundCheck';
@@ -128,6 +129,22 @@ describe('one notification per stale period', () => {
       carriesOverIssues: false,
     });
     device.services.clock.advanceDays(14);
+
+    expect(await checkAndListTitles(device)).toHaveLength(2);
+  });
+
+  test('putting a project on hold starts a new period, even with no check in between', async () => {
+    const device = await createDeviceAt(STALE_AT);
+    await runStaleCheck(device.runtime);
+
+    await editProject(device.runtime, project.id, {
+      name: 'Depot',
+      status: 'on_hold',
+    });
+    await editProject(device.runtime, project.id, {
+      name: 'Depot',
+      status: 'active',
+    });
 
     expect(await checkAndListTitles(device)).toHaveLength(2);
   });

@@ -37,13 +37,20 @@ async function checkStaleProjects(runtime: AppRuntime): Promise<void> {
     staleIds.some(id => !notifiedIds.has(id)) &&
     (await showReminder(runtime, staleIds.length, staleDays));
 
+  const lastStaleCheckAt = now.toISOString();
+  const stillNotifiedIds = staleIds.filter(id => notifiedIds.has(id));
+  if (!isShown && stillNotifiedIds.length === notifiedIds.size) {
+    await updateSettings(database, { lastStaleCheckAt });
+    return;
+  }
+
   // Both lists are read again, because a visit or an import may have changed them meanwhile.
   await database.runTransaction(async transaction => {
     const settings = await getSettings(transaction);
     const listedIds = new Set(isShown ? staleIds : settings.notifiedProjectIds);
     const stillStaleIds = await listStaleProjectIds(transaction, staleCutoff);
     await updateSettings(transaction, {
-      lastStaleCheckAt: now.toISOString(),
+      lastStaleCheckAt,
       notifiedProjectIds: stillStaleIds.filter(id => listedIds.has(id)),
     });
   });

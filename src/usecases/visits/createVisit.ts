@@ -6,10 +6,10 @@ import { assertWithinVisitLimit } from '../../domain/visitRules';
 import { insertChecklistItems } from '../../repositories/checklistItems';
 import { listOpenIssues } from '../../repositories/issues';
 import { findProject, refreshLastVisit } from '../../repositories/projects';
-import { getSettings, updateSettings } from '../../repositories/settings';
 import { insertVisits, updateVisit } from '../../repositories/visits';
 import { listVisitTypeItems } from '../../repositories/visitTypeItems';
 import { findVisitType } from '../../repositories/visitTypes';
+import { endStalePeriod } from '../reminders/endStalePeriod';
 import type { StorageContext } from '../storageContext';
 
 /** A first GPS fix without a network can take this long. */
@@ -88,12 +88,7 @@ export async function createVisit(
       })),
     );
     await refreshLastVisit(transaction, projectId);
-
-    // A visit ends the project's stale period, so the next one is notified again.
-    const { notifiedProjectIds } = await getSettings(transaction);
-    await updateSettings(transaction, {
-      notifiedProjectIds: notifiedProjectIds.filter(id => id !== projectId),
-    });
+    await endStalePeriod(transaction, projectId);
   });
 
   // The location is optional: the visit neither waits for it nor fails with it.
