@@ -27,7 +27,7 @@ export function ReportDialog({
   // Retry stays while it runs; otherwise a double tap would land on Cancel.
   const [hasRetried, setHasRetried] = useState(false);
 
-  function retry() {
+  function startRetry() {
     setHasRetried(true);
     onRetry();
   }
@@ -55,7 +55,7 @@ export function ReportDialog({
             <Button
               label={t('common.actions.retry')}
               busy={progress !== null}
-              onPress={retry}
+              onPress={startRetry}
             />
           )}
         </>
