@@ -19,14 +19,14 @@ export function useNewItemField(itemCount: number) {
     setError(undefined);
   }
 
-  function focus() {
+  function focusInput() {
     ref.current?.focus();
   }
 
   /** The typed label, or null after showing why it cannot be added. */
   function parseLabel(): string | null {
     if (!hasText) {
-      focus();
+      focusInput();
       return null;
     }
     const limit = VISIT_LIMITS.checklistItems;
@@ -45,7 +45,7 @@ export function useNewItemField(itemCount: number) {
     hasText,
     setText,
     setError,
-    focus,
+    focusInput,
     parseLabel,
     fieldProps: { ref, value, error, onChangeText: setText },
   };

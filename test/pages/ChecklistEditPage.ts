@@ -12,7 +12,7 @@ export class ChecklistEditPage extends ChecklistEditorPage {
     await waitFor(() =>
       expect(
         this.queryText(this.t('visitTypes.checklistEdit.title')),
-      ).toBeNull(),
+      ).not.toBeOnTheScreen(),
     );
     return this.open(PageClass);
   }

@@ -33,7 +33,7 @@ export class VisitTypeEditPage extends ChecklistEditorPage {
         screen.queryByText(this.t('visitTypes.editor.checklist'), {
           includeHiddenElements: true,
         }),
-      ).toBeNull(),
+      ).not.toBeOnTheScreen(),
     );
     return this.open(PageClass);
   }

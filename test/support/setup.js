@@ -8,6 +8,7 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 require('./configureLibraries');
+require('./sortableWarnings');
 
 // As on a phone, queries and the photo queue update the screen between test steps.
 // Testing Library still wraps each of its own steps in act().

@@ -68,7 +68,7 @@ export function VisitTypeForm({ visitType, firstVisit }: VisitTypeFormProps) {
     );
   }
 
-  async function save({ name }: { name: string }) {
+  async function submitForm({ name }: { name: string }) {
     const typedLabels = newItem.hasText
       ? [...draft.labels, newItem.parseLabel()]
       : draft.labels;
@@ -101,7 +101,7 @@ export function VisitTypeForm({ visitType, firstVisit }: VisitTypeFormProps) {
               autoFocus={!visitType}
               returnKeyType="next"
               submitBehavior="submit"
-              onSubmitEditing={newItem.focus}
+              onSubmitEditing={newItem.focusInput}
             />
             <SectionHeader
               title={t('visitTypes.editor.checklist')}
@@ -127,7 +127,7 @@ export function VisitTypeForm({ visitType, firstVisit }: VisitTypeFormProps) {
                   : 'common.actions.save',
               )}
               busy={form.formState.isSubmitting}
-              onPress={form.handleSubmit(save)}
+              onPress={form.handleSubmit(submitForm)}
             />
           </Footer>
         }
