@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createDevice } from '../../test/support/device';
 import { RuntimeProvider } from '../context/RuntimeProvider';
-import { VisitEditsProvider } from '../context/VisitEditsContext';
+import { VisitEditsProvider } from './useVisitEdits';
 import { TEXT_LIMITS } from '../domain/limits';
 import { itemNoteInputSchema } from '../domain/visitInput';
 import { useAutosavedText } from './useAutosavedText';

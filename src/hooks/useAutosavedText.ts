@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
 import { useRuntime } from '../context/RuntimeContext';
-import { useVisitEdits } from '../context/VisitEditsContext';
+import { useVisitEdits } from './useVisitEdits';
 import { createInputErrorMap } from '../i18n/describeError';
 import type { AppRuntime } from '../runtime';
 import type { SaveStatus } from '../usecases/autosave/autosave';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useVisitEdits } from '../context/VisitEditsContext';
+import { useVisitEdits } from './useVisitEdits';
 import type { ChecklistEntry } from '../domain/summaries';
 import {
   itemLabelInputSchema,
@@ -100,7 +100,7 @@ export function useNewItem(visitId: string) {
   }
 
   /** Resolves to whether an item was added. */
-  async function submit(): Promise<boolean> {
+  async function submitLabel(): Promise<boolean> {
     if (!result.success) {
       return false;
     }
@@ -117,5 +117,5 @@ export function useNewItem(visitId: string) {
   }
 
   const inputError = isBlank ? undefined : result.error?.issues[0]?.message;
-  return { value, error: inputError ?? submitError, onChangeText, submit };
+  return { value, error: inputError ?? submitError, onChangeText, submitLabel };
 }

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useVisitEdits } from '../context/VisitEditsContext';
+import { useVisitEdits } from './useVisitEdits';
 import type { Visit } from '../domain/entities';
 import type { VisitSummary } from '../domain/summaries';
 import { visitNotesInputSchema } from '../domain/visitInput';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { invalidateRecords } from '../context/recordQueries';
 import { useRuntime } from '../context/RuntimeContext';
-import { useVisitEdits } from '../context/VisitEditsContext';
+import { useVisitEdits } from './useVisitEdits';
 import type { AppRuntime } from '../runtime';
 
 /** Resolves to the time of the edit. */

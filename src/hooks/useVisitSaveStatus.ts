@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../context/RuntimeContext';
-import { useVisitEdits } from '../context/VisitEditsContext';
+import { useVisitEdits } from './useVisitEdits';
 import type { VisitDetail } from '../domain/summaries';
 import type { SaveStatus } from '../usecases/autosave/autosave';
 import type { VisitEditsState } from '../usecases/visits/visitEdits';

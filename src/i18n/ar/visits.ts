@@ -41,8 +41,7 @@ export const visits = {
   },
   photos: {
     title: 'الصور',
-    emptyTitle: 'لا صور بعد',
-    emptyMessage: 'التقط صورة أو اخترها من المعرض، ثم اضغط عليها للتأشير.',
+    empty: 'لا صور بعد. التقط صورة بالكاميرا، ثم اضغط عليها للتأشير.',
     markedPhoto: 'الصورة {{number}}، عليها تأشير',
     retry: 'إعادة حفظ الصورة {{number}}',
     remove: 'إزالة الصورة {{number}}',

@@ -41,9 +41,8 @@ export const visits = {
   },
   photos: {
     title: 'Photos',
-    emptyTitle: 'No photos yet',
-    emptyMessage:
-      'Take one with the camera or choose from the gallery, then tap it to mark it up.',
+    empty:
+      'No photos yet. Take one with the camera, then tap it to mark it up.',
     markedPhoto: 'Photo {{number}}, marked up',
     retry: 'Retry photo {{number}}',
     remove: 'Remove photo {{number}}',

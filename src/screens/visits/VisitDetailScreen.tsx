@@ -9,7 +9,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import { StackHeader } from '../../components/ui/StackHeader';
-import { VisitEditsProvider } from '../../context/VisitEditsContext';
+import { VisitEditsProvider } from '../../hooks/useVisitEdits';
 import { VisitLimitError } from '../../domain/errors';
 import { VISIT_LIMITS } from '../../domain/limits';
 import type { VisitDetail } from '../../domain/summaries';

@@ -37,6 +37,7 @@ function SaveStatusLine({ detail }: { detail: VisitDetail }) {
       </AppText>
       <AppText
         testID="save-status"
+        style={styles.status}
         variant="caption"
         tone={isFailed ? 'danger' : 'muted'}
         weight={isFailed ? 'semibold' : 'regular'}
@@ -132,5 +133,6 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
 }
 
 const styles = StyleSheet.create({
+  status: { flexShrink: 0 },
   statusLine: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -36,10 +36,10 @@ interface NewItemRowProps {
 }
 
 function NewItemRow({ visitId, isChecklistEmpty, onAdded }: NewItemRowProps) {
-  const { submit, ...field } = useNewItem(visitId);
+  const { submitLabel, ...field } = useNewItem(visitId);
 
   async function addItem() {
-    if (await submit()) {
+    if (await submitLabel()) {
       onAdded();
     }
   }

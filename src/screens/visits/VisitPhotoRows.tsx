@@ -6,8 +6,8 @@ import { PhotoTile } from '../../components/media/PhotoTile';
 import { QueuedPhotoTile } from '../../components/media/QueuedPhotoTile';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
+import { IconText } from '../../components/ui/IconText';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import type { QueuedPhoto } from '../../domain/pendingPhoto';
 import { useRetryPhotos } from '../../hooks/useVisitPhotos';
@@ -80,13 +80,8 @@ export const PhotosHeader = memo(function PhotosHeaderContent({
         detail={photoCount || undefined}
       />
       {photoCount === 0 && (
-        <Card style={styles.empty}>
-          <EmptyState
-            compact
-            icon="images-outline"
-            title={t('visits.photos.emptyTitle')}
-            message={t('visits.photos.emptyMessage')}
-          />
+        <Card>
+          <IconText icon="images-outline">{t('visits.photos.empty')}</IconText>
         </Card>
       )}
     </View>
@@ -137,7 +132,6 @@ export function ItemThumbnails({ cells }: { cells: PhotoCell[] }) {
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  empty: { paddingHorizontal: 0, paddingVertical: 0 },
   gridRow: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm },
   gridCell: { flex: 1, aspectRatio: 1 },
   thumbnail: { width: targetSizes.min, height: targetSizes.min },

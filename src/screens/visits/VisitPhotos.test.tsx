@@ -124,7 +124,9 @@ describe('photos that are not saved', () => {
     await page.press('Remove photo 1');
     await page.press('Remove');
 
-    expect(await page.findText('No photos yet')).toBeOnTheScreen();
+    expect(
+      await page.findText(page.t('visits.photos.empty')),
+    ).toBeOnTheScreen();
   });
 
   test('a pick past the limit says how many were left out', async () => {

@@ -9,6 +9,7 @@ import {
 import { canUnflag, getIssueRemovalEffects } from '../../domain/issues';
 import { listChecklistEntries } from '../../repositories/checklistItems';
 import { listOpenIssues } from '../../repositories/issues';
+import { removeChecklistItem } from '../checklistEdit/editChecklist';
 import { createVisit } from '../visits/createVisit';
 import { deleteVisit } from '../visits/deleteVisit';
 import { appendItem, setItemDone, setItemNote } from './checklistItems';
@@ -111,9 +112,7 @@ const ACTIONS = {
     }
   },
   async deleteItem({ runtime, model, visit, item, entry }) {
-    await runtime.database.execute('DELETE FROM checklist_items WHERE id = ?', [
-      entry.id,
-    ]);
+    await removeChecklistItem(runtime, entry);
     checkRemovalEffects(model.visits, [entry], () =>
       visit.items.splice(visit.items.indexOf(item), 1),
     );

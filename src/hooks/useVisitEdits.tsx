@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { createContext, useCallback, useContext, useState } from 'react';
 import type { VisitEdits } from '../usecases/visits/visitEdits';
 import { createVisitEdits } from '../usecases/visits/visitEdits';
-import { useRuntime } from './RuntimeContext';
+import { useRuntime } from '../context/RuntimeContext';
 
 const VisitEditsContext = createContext<VisitEdits | null>(null);
 
