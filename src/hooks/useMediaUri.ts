@@ -21,13 +21,14 @@ export function useMediaUri(
 
   const { data: uri, error } = useQuery({
     queryKey: ['mediaUri', mediaPath, size],
-    async queryFn() {
+    // The signal aborts when the image scrolls away, so the images now in view come next.
+    async queryFn({ signal }) {
       const directoryName = await queryClient.ensureQueryData(
         createMediaDirectoryQuery(runtime),
       );
       const storedPath = `${directoryName}/${mediaPath}`;
       return size === 'thumbnail'
-        ? getThumbnailUri(runtime, storedPath)
+        ? getThumbnailUri(runtime, storedPath, signal)
         : fileStore.getFileUri(resolveMediaPath(fileStore, storedPath));
     },
     // A row that scrolls back into view shows its images at once.

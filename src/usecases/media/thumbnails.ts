@@ -8,20 +8,24 @@ import { assertFreeStorage } from './mediaFiles';
 
 /** Fills a third of a phone's width at 3x density. */
 const THUMBNAIL_OPTIONS = { maxSidePx: 480, quality: 70 };
+/** Below the lock's default of 0, so a new photo does not wait for a grid of thumbnails. */
+const THUMBNAIL_PRIORITY = -1;
 
 /**
  * Builds the thumbnail when the cache lacks it. Resolves to null when the photo
- * is missing. `storedPath` starts with the media directory's name.
+ * is missing. `storedPath` starts with the media directory's name. A build whose
+ * `signal` is aborted before its turn is skipped, and also resolves to null.
  */
 export async function getThumbnailUri(
   { services: { fileStore, imageResizer }, resizeLock }: StorageContext,
   storedPath: string,
+  signal?: AbortSignal,
 ): Promise<string | null> {
   const photoPath = resolveMediaPath(fileStore, storedPath);
   const thumbnailPath = resolveThumbnailPath(fileStore, storedPath);
 
   async function buildThumbnail(): Promise<string | null> {
-    if ((await fileStore.getByteCount(photoPath)) === null) {
+    if (signal?.aborted || (await fileStore.getByteCount(photoPath)) === null) {
       return null;
     }
     // An earlier holder of the lock may have built it.
@@ -39,6 +43,6 @@ export async function getThumbnailUri(
 
   return (
     (await fileStore.getFileUri(thumbnailPath)) ??
-    resizeLock.runExclusive(buildThumbnail)
+    resizeLock.runExclusive(buildThumbnail, THUMBNAIL_PRIORITY)
   );
 }
