@@ -6,7 +6,8 @@ import { Page } from '../pages/Page';
 /** Mounts the whole app on `device`, and resolves to `PageClass` once the tabs are shown. */
 export async function launchApp(device, PageClass = Page) {
   render(<App runtime={device.runtime} />);
-  await screen.findAllByRole('tab');
+  // A launch that reopens a visit covers the tabs at once.
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   return new PageClass(device).waitUntilShown();
 }
 
