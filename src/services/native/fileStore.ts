@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import type { FileStore } from '../fileStore';
 import { encodePath, toFileUri } from './filePaths';
+import { decodeUtf8, encodeUtf8 } from './utf8';
 import { throwWriteError } from './writeError';
 
 /** Android's readFile and writeFile parse the path as a URI; its other methods do not. */
@@ -38,18 +39,20 @@ export function createNativeFileStore(): FileStore {
       return (await RNFS.exists(path)) ? toFileUri(path) : null;
     },
 
-    readFile: (path, encoding) => RNFS.readFile(toStreamPath(path), encoding),
+    async readFile(path, encoding) {
+      const base64 = await RNFS.readFile(toStreamPath(path), 'base64');
+      return encoding === 'utf8' ? decodeUtf8(base64) : base64;
+    },
 
     readFileStart: (path, byteCount) =>
       RNFS.read(toStreamPath(path), byteCount, 0, 'base64'),
 
     async writeFile(path, content, encoding) {
+      const base64 = encoding === 'utf8' ? encodeUtf8(content) : content;
       try {
-        await RNFS.writeFile(toStreamPath(path), content, encoding);
+        await RNFS.writeFile(toStreamPath(path), base64, 'base64');
       } catch (error) {
-        // An Arabic character takes two bytes in UTF-8.
-        const bytesPerCharacter = encoding === 'utf8' ? 2 : 3 / 4;
-        await throwWriteError(error, content.length * bytesPerCharacter);
+        await throwWriteError(error, (base64.length * 3) / 4);
       }
     },
 

@@ -124,7 +124,7 @@ describe.each([
     damagedBytes = await damageDatabase(device, tableName);
   });
 
-  async function recover() {
+  async function recoverFromBackup() {
     const backup = await inspectArchive(device, archive);
     await importOverDamagedDatabase(device.runtime, backup);
   }
@@ -143,7 +143,7 @@ describe.each([
   });
 
   test('is replaced by the backup', async () => {
-    await recover();
+    await recoverFromBackup();
 
     expect(await readRecords(device)).toEqual(await readRecords(sourceDevice));
   });
@@ -152,7 +152,7 @@ describe.each([
     fs.writeFileSync(`${getDatabasePath(device)}-shm`, 'index');
     fs.writeFileSync(`${getDatabasePath(device)}-wal`, 'log');
 
-    await recover();
+    await recoverFromBackup();
 
     expect(readRenamedFiles()).toEqual([
       damagedBytes,
@@ -164,7 +164,7 @@ describe.each([
   test('keeps its media', async () => {
     const expectedPaths = listMediaFiles(device);
 
-    await recover();
+    await recoverFromBackup();
 
     expect(listMediaFiles(device)).toEqual(
       expect.arrayContaining(expectedPaths),
@@ -175,7 +175,7 @@ describe.each([
   test('stays in place when the extraction fails', async () => {
     device.services.fileStore.failNextWrite({ pathPattern: /\.png$/ });
 
-    await expect(recover()).rejects.toThrow(StorageFullError);
+    await expect(recoverFromBackup()).rejects.toThrow(StorageFullError);
 
     expect(fs.readFileSync(getDatabasePath(device))).toEqual(damagedBytes);
   });
