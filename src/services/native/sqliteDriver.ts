@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 import type { ResultSet, SQLiteDatabase } from 'react-native-sqlite-storage';
 import SQLite from 'react-native-sqlite-storage';
-import type { SqliteConnection, SqliteDriver } from '../sqliteDriver';
+import type { SqliteConnection, SqliteDriver, SqlValue } from '../sqliteDriver';
 import { translateStorageError } from './storageError';
 
 declare module 'react-native-sqlite-storage' {
@@ -20,13 +20,29 @@ declare module 'react-native-sqlite-storage' {
 /** iOS never calls back when sqlite3_open_v2 fails. */
 const OPEN_TIMEOUT_MS = 15_000;
 
+/** Matches a whole surrogate pair first, so that a match of one code unit is a lone surrogate or NUL. */
+const SURROGATE_OR_NUL_PATTERN =
+  /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF\0]/g;
+
+/**
+ * React Native passes text to iOS as a UTF-8 C string: NUL would cut off the rest,
+ * and a lone surrogate has no UTF-8 form. Each becomes one replacement character.
+ */
+function toBindableValue(value: SqlValue): SqlValue {
+  return typeof value === 'string'
+    ? value.replace(SURROGATE_OR_NUL_PATTERN, match =>
+        match.length === 2 ? match : '\uFFFD',
+      )
+    : value;
+}
+
 function wrapConnection(database: SQLiteDatabase): SqliteConnection {
   return {
     execute: (sql, parameters = []) =>
       new Promise((resolve, reject) => {
         database.executeSql(
           sql,
-          [...parameters],
+          parameters.map(toBindableValue),
           (result: ResultSet) => resolve(result.rows.raw()),
           (error: unknown) => reject(translateStorageError(error)),
         );
