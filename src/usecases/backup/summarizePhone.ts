@@ -19,15 +19,18 @@ export async function summarizePhone(
 ): Promise<PhoneSummary | null> {
   const { database } = runtime;
   await waitForPendingWork(runtime);
-  const isIntact = await isDatabaseIntact(database).catch((error: unknown) => {
-    if (
-      error instanceof StorageFullError ||
-      error instanceof NewerDatabaseError
-    ) {
-      throw error;
-    }
-    return false;
-  });
+  // One transient I/O error must not set a healthy database aside, so the check gets a second attempt.
+  const isIntact = await isDatabaseIntact(database)
+    .catch(() => isDatabaseIntact(database))
+    .catch((error: unknown) => {
+      if (
+        error instanceof StorageFullError ||
+        error instanceof NewerDatabaseError
+      ) {
+        throw error;
+      }
+      return false;
+    });
   if (!isIntact) {
     return null;
   }
