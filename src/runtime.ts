@@ -22,6 +22,8 @@ export interface AppRuntime extends StorageContext {
   staleCheckLock: Mutex;
   /** Held while a report is built: the phones' PDF converters take one document at a time. */
   reportLock: Mutex;
+  /** Set once this process has begun to delete the temporary files of earlier ones. */
+  leftoverDeletion: Promise<void> | null;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
@@ -39,5 +41,6 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     importCount: createStore(() => 0),
     staleCheckLock: new Mutex(),
     reportLock: new Mutex(),
+    leftoverDeletion: null,
   };
 }

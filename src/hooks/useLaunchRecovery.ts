@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import { cleanUpAtLaunch } from '../usecases/cleanUpAtLaunch';
+import { deleteLeftoverFiles } from '../usecases/leftoverFiles';
 import type { InterruptedCapture } from '../usecases/photos/resumePhotos';
-import { resumePhotos } from '../usecases/photos/resumePhotos';
+import { recoverAtLaunch } from '../usecases/recoverAtLaunch';
 
 /** Finishes the work of the previous run, once the first screen has mounted. */
 export function useLaunchRecovery(): InterruptedCapture | null {
@@ -10,10 +10,14 @@ export function useLaunchRecovery(): InterruptedCapture | null {
   const [capture, setCapture] = useState<InterruptedCapture | null>(null);
 
   useEffect(() => {
-    // After a failure the pending photos stay recorded for the next launch.
-    resumePhotos(runtime).then(setCapture, () => undefined);
-    void cleanUpAtLaunch(runtime);
+    void recoverAtLaunch(runtime).then(setCapture);
   }, [runtime]);
 
   return capture;
+}
+
+/** For a launch whose database does not open, which may be for lack of the space that leftovers take. */
+export function useLeftoverDeletion(): void {
+  const runtime = useRuntime();
+  useEffect(() => void deleteLeftoverFiles(runtime), [runtime]);
 }

@@ -1,13 +1,11 @@
+import type { AppRuntime } from '../runtime';
+import { deleteLeftoverFiles } from './leftoverFiles';
 import { attemptDrain } from './media/drainPendingDeletions';
-import type { StorageContext } from './storageContext';
-import { deleteTemporaryDirectories } from './temporaryDirectories';
 
 /** Deletes what earlier runs left behind. After a failure, the next launch tries again. */
-export function cleanUpAtLaunch(context: StorageContext): Promise<void> {
-  return context.mediaLock.runExclusive(async () => {
-    await deleteTemporaryDirectories(context.services.fileStore).catch(
-      () => undefined,
-    );
-    await attemptDrain(context);
-  });
+export async function cleanUpAtLaunch(runtime: AppRuntime): Promise<void> {
+  await Promise.all([
+    deleteLeftoverFiles(runtime),
+    runtime.mediaLock.runExclusive(() => attemptDrain(runtime)),
+  ]);
 }

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { FileStore } from '../services/fileStore';
 
-function getTemporaryRoot(fileStore: FileStore): string {
+export function getTemporaryRoot(fileStore: FileStore): string {
   return `${fileStore.cacheDirectory}/temporary`;
 }
 
@@ -14,8 +14,7 @@ export async function createTemporaryDirectory(
   return directory;
 }
 
-export function deleteTemporaryDirectories(
-  fileStore: FileStore,
-): Promise<void> {
-  return fileStore.deletePath(getTemporaryRoot(fileStore));
+/** Holds extracted media while the database is unreadable. Not in the cache: Android cannot always rename a directory out of it. */
+export function getRecoveryDirectory(fileStore: FileStore): string {
+  return `${fileStore.documentDirectory}/recovery`;
 }

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import type { PressHandler } from '../../components/ui/Touchable';
 import { NewerDatabaseError, StorageFullError } from '../../domain/errors';
+import { useLeftoverDeletion } from '../../hooks/useLaunchRecovery';
 import { useImportFlow } from '../backup/useImportFlow';
 
 interface DatabaseFailureProps {
@@ -15,6 +16,7 @@ interface DatabaseFailureProps {
 export function DatabaseFailure({ error, onRetry }: DatabaseFailureProps) {
   const { t } = useTranslation();
   const { startImport, isPicking } = useImportFlow();
+  useLeftoverDeletion();
 
   if (error instanceof NewerDatabaseError) {
     return (

@@ -15,6 +15,7 @@ import { attemptDrain } from '../media/drainPendingDeletions';
 import { resolveMediaPath } from '../media/mediaDirectory';
 import { discardTemporaryFile } from '../photos/storePhoto';
 import type { StorageContext } from '../storageContext';
+import { getRecoveryDirectory } from '../temporaryDirectories';
 import { waitForPendingWork } from '../waitForPendingWork';
 import { discardArchive } from './backupFiles';
 import type { ProgressListener } from './extractMedia';
@@ -113,8 +114,7 @@ export function importOverDamagedDatabase(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const { fileStore } = runtime.services;
-  // Not in the cache: Android cannot always rename a directory out of it.
-  const stagingDirectory = `${fileStore.documentDirectory}/recovery`;
+  const stagingDirectory = getRecoveryDirectory(fileStore);
   return runImport(runtime, backup, async () => {
     // An interrupted attempt may have left files here.
     await fileStore.deletePath(stagingDirectory);
