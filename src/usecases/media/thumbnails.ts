@@ -37,6 +37,10 @@ export async function getThumbnailUri(
         THUMBNAIL_OPTIONS,
       );
       await fileStore.moveFile(path, thumbnailPath);
+      // A photo deleted during the resize must not live on as its thumbnail.
+      if ((await fileStore.getByteCount(photoPath)) === null) {
+        await fileStore.deletePath(thumbnailPath);
+      }
     }
     return fileStore.getFileUri(thumbnailPath);
   }
