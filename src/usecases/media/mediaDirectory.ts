@@ -10,12 +10,16 @@ export function resolveMediaPath(
   return `${fileStore.documentDirectory}/media/${storedPath}`;
 }
 
+export function getThumbnailRoot(fileStore: FileStore): string {
+  return `${fileStore.cacheDirectory}/thumbnails`;
+}
+
 /** Thumbnails mirror the media tree in the cache directory. */
 export function resolveThumbnailPath(
   fileStore: FileStore,
   storedPath: string,
 ): string {
-  return `${fileStore.cacheDirectory}/thumbnails/${storedPath}`;
+  return `${getThumbnailRoot(fileStore)}/${storedPath}`;
 }
 
 export function getParentDirectory(path: string): string {

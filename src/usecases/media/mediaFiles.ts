@@ -9,7 +9,11 @@ import {
 import type { FileStore } from '../../services/fileStore';
 import type { StorageContext } from '../storageContext';
 import { attemptDrain } from './drainPendingDeletions';
-import { getParentDirectory, resolveMediaPath } from './mediaDirectory';
+import {
+  getParentDirectory,
+  getThumbnailRoot,
+  resolveMediaPath,
+} from './mediaDirectory';
 
 /** Leaves room for the database's own writes; free space is only an estimate. */
 const RESERVED_BYTE_COUNT = 20_000_000;
@@ -85,17 +89,38 @@ export function addMediaFile(
   });
 }
 
+/** Deletes only what can be rebuilt or is already due for deletion. The caller holds the media lock. */
+async function reclaimStorage(context: StorageContext): Promise<void> {
+  const { fileStore } = context.services;
+  await context.resizeLock.runExclusive(() =>
+    fileStore.deletePath(getThumbnailRoot(fileStore)),
+  );
+  await attemptDrain(context);
+}
+
 /** `deleteRows` runs in a transaction and returns the media paths that no row refers to any more. */
 export function removeMediaFiles(
   context: StorageContext,
   deleteRows: (transaction: SqlExecutor) => Promise<string[]>,
 ): Promise<void> {
-  return context.mediaLock.runExclusive(async () => {
-    await context.database.runTransaction(async transaction => {
+  const commitRemoval = () =>
+    context.database.runTransaction(async transaction => {
       const mediaPaths = await deleteRows(transaction);
       const directoryName = await getMediaDirectoryName(transaction);
       await listForDeletion(transaction, directoryName, mediaPaths);
     });
+
+  return context.mediaLock.runExclusive(async () => {
+    try {
+      await commitRemoval();
+    } catch (error) {
+      if (!(error instanceof StorageFullError)) {
+        throw error;
+      }
+      // Deleting is how the user frees space, but SQLite needs some to log the deletion.
+      await reclaimStorage(context);
+      await commitRemoval();
+    }
     await attemptDrain(context);
   });
 }
