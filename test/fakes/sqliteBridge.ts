@@ -11,7 +11,7 @@ function bindAsAndroid(sql, parameters) {
   return parameters.map(value => String(value ?? ''));
 }
 
-function runStatement(database, sql, parameters) {
+export function runStatement(database, sql, parameters) {
   const statement = database.prepare(sql);
   try {
     statement.bind(bindAsAndroid(sql, parameters));

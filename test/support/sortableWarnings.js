@@ -1,9 +1,9 @@
 /**
  * react-native-sortables passes dependency arrays that Reanimated ignores, and
- * Jest's ScrollView has no native tag. Every other warning is still printed.
+ * Jest's views have no native tag to measure. Every other warning is still printed.
  */
 const EXPECTED_WARNING_PATTERN =
-  /^\[Reanimated\] (Dependencies should only be used on the web|animatedRef is not initialized in useScrollOffset)/;
+  /^\[Reanimated\] (Dependencies should only be used on the web|animatedRef is not initialized in useScrollOffset|measure\(\) cannot be used with Jest)/;
 
 const printWarning = console.warn;
 

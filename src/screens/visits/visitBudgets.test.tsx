@@ -6,40 +6,19 @@ import {
   buildPhoto,
   seedRecords,
 } from '../../../test/support/records';
+import { spyOnVisitViews } from '../../../test/support/viewRenders';
 import {
   buildItems,
   openVisit,
   project,
   visit,
 } from '../../../test/support/visitScreen';
-import * as addItemRow from '../../components/checklist/AddItemRow';
-import * as checklistRow from '../../components/checklist/ChecklistRow';
-import * as itemNoteField from '../../components/checklist/ItemNoteField';
-import * as photoTile from '../../components/media/PhotoTile';
-import * as sectionHeader from '../../components/ui/SectionHeader';
-import * as stackHeader from '../../components/ui/StackHeader';
-import * as dateCard from '../../components/visit/VisitDateCard';
-import * as notesCard from '../../components/visit/VisitNotesCard';
-
-const VIEW_MODULES = {
-  AddItemRow: addItemRow,
-  ChecklistRow: checklistRow,
-  ItemNoteField: itemNoteField,
-  PhotoTile: photoTile,
-  SectionHeader: sectionHeader,
-  StackHeader: stackHeader,
-  VisitDateCard: dateCard,
-  VisitNotesCard: notesCard,
-};
 
 afterEach(() => jest.restoreAllMocks());
 
 /** Opens a visit, and records the statements and the view renders that follow. */
 async function openRecordedVisit() {
-  const spies = Object.entries(VIEW_MODULES).map(([name, viewModule]) => [
-    name,
-    jest.spyOn(viewModule, name),
-  ]);
+  const listRenders = spyOnVisitViews();
   const { device, page } = await openVisit({
     checklistItems: buildItems([
       'Valves',
@@ -52,12 +31,6 @@ async function openRecordedVisit() {
   device.statements.length = 0;
   jest.clearAllMocks();
 
-  const listRenders = () =>
-    spies.flatMap(([name, spy]) =>
-      spy.mock.calls.map(([{ label, title }]) =>
-        [name, label ?? title].join(' ').trim(),
-      ),
-    );
   const listVerbs = () => device.statements.map(({ sql }) => sql.split(' ')[0]);
   return { page, listRenders, listVerbs };
 }

@@ -7,6 +7,7 @@ import {
   buildVisit,
   seedRecords,
 } from '../../../test/support/records';
+import { recordServiceCalls } from '../../../test/support/serviceCalls';
 
 async function createDeviceWithRows({ photoCount, visitCount = 1 }) {
   const project = buildProject();
@@ -27,17 +28,8 @@ async function createDeviceWithRows({ photoCount, visitCount = 1 }) {
 
 /** The asynchronous calls that `work` makes to the file store and the archiver, and its statement count. */
 async function recordCalls(device, work) {
-  const calls = [];
-  for (const service of [device.services.fileStore, device.services.archiver]) {
-    for (const [name, method] of Object.entries(service)) {
-      if (typeof method === 'function' && name !== 'writeBytes') {
-        service[name] = (...parameters) => {
-          calls.push({ name, path: parameters[0] });
-          return method(...parameters);
-        };
-      }
-    }
-  }
+  const { fileStore, archiver } = device.services;
+  const calls = recordServiceCalls([fileStore, archiver]);
   device.statements.length = 0;
   await work();
   return { calls, statementCount: device.statements.length };
