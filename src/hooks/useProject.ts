@@ -5,8 +5,8 @@ import {
   findProjectOverview,
 } from '../repositories/projectSummaries';
 import { findProject } from '../repositories/projects';
+import { listTimelineVisits } from '../repositories/visitSummaries';
 import { deleteProject } from '../usecases/projects/deleteProject';
-import { listTimelineVisits } from '../usecases/projects/listTimelineVisits';
 import { createProject, editProject } from '../usecases/projects/saveProject';
 import { useRecordMutation } from './useRecordMutation';
 import { usePagedRecordQuery, useRecordQuery } from './useRecordQuery';

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { InfiniteData } from '@tanstack/react-query';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -35,7 +36,17 @@ function flattenPages<Row>({ pages }: { pages: Row[][] }): Row[] {
   return pages.flat();
 }
 
-/** Reads a list page by page. When `key` changes, the previous rows stay until the new ones arrive. */
+function getNextPageParam(_lastPage: unknown[], pages: unknown[][]) {
+  const offset = pages.length * PAGE_SIZE;
+  const rowCount = pages.reduce((total, page) => total + page.length, 0);
+  return rowCount < offset ? null : { offset, isRead: rowCount > offset };
+}
+
+/**
+ * Reads a list page by page. When `key` changes, the previous rows stay until
+ * the new ones arrive. A reload reads the rows of all loaded pages at once,
+ * into the first page, and leaves the later pages empty.
+ */
 export function usePagedRecordQuery<Row>(
   key: readonly unknown[],
   readPage: (runtime: AppRuntime, page: PageRange) => Promise<Row[]>,
@@ -44,11 +55,16 @@ export function usePagedRecordQuery<Row>(
   const runtime = useRuntime();
   const query = useInfiniteQuery({
     queryKey: [RECORDS_KEY, ...key],
-    queryFn: ({ pageParam }) =>
-      readPage(runtime, { offset: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: 0,
-    getNextPageParam: (lastPage, _pages, lastOffset) =>
-      lastPage.length < PAGE_SIZE ? null : lastOffset + PAGE_SIZE,
+    async queryFn({ pageParam: { offset, isRead }, client, queryKey }) {
+      if (isRead) {
+        return [];
+      }
+      const loaded = client.getQueryData<InfiniteData<Row[]>>(queryKey);
+      const pageCount = offset === 0 && loaded ? loaded.pages.length : 1;
+      return readPage(runtime, { offset, limit: pageCount * PAGE_SIZE });
+    },
+    initialPageParam: { offset: 0, isRead: false },
+    getNextPageParam,
     select: flattenPages,
     placeholderData: keepPreviousData,
     enabled: useIsFocused() && enabled,

@@ -17,7 +17,7 @@ const table = {
 };
 
 /** The order that numbers a visit's photos. Photos picked together share `taken_at`. */
-const OLDEST_FIRST = 'ORDER BY taken_at, rowid';
+export const OLDEST_FIRST = 'ORDER BY taken_at, rowid';
 
 export function listPhotos(executor: SqlExecutor, visitId: string) {
   return selectRows(

@@ -82,6 +82,7 @@ export const READ_CALLS = [
   ['listProjectSummaries', queryProjects('stale'), page],
   ['listProjectSummaries', queryProjects('active', 'محطه'), page],
   ['listStaleProjectIds', STALE_CUTOFF],
+  ['listTimelineVisits', projectId, page],
   ['listVisitMediaPaths', visit.id],
   ['listVisitSummaries', projectId, page],
   ['listVisitSummaries', projectId, secondRow],
