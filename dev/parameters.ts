@@ -3,7 +3,7 @@ import { z } from 'zod';
 const permission = z.enum(['granted', 'denied']).default('granted');
 
 const parametersSchema = z.object({
-  data: z.enum(['empty', 'demo', 'large']).default('empty'),
+  data: z.enum(['empty', 'demo', 'long', 'large']).default('empty'),
   locale: z.string().min(1).optional(),
   location: z.enum(['granted', 'denied', 'timeout']).default('granted'),
   camera: permission,

@@ -31,6 +31,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's multiline field starts one line high, not two. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

@@ -1,14 +1,13 @@
+import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
 import { getDirection, resolveLanguage } from '../src/i18n/language';
-import { createAppRuntime } from '../src/runtime';
-import { seedData } from './data/seedData';
+import type { AppRuntime } from '../src/runtime';
+import { createSceneControls } from './createSceneControls';
+import { getLanguageTag, openDataSet } from './openDataSet';
 import { parseParameters } from './parameters';
-import { createClock } from './services/clock';
-import { createBrowserServices } from './services/createBrowserServices';
-import { openBlobStore } from './storage/blobStore';
-import { openLinkedBlobStore } from './storage/linkedBlobStore';
+import { InjectedError } from './services/faults';
 
 declare module 'react-native' {
   interface ViewProps {
@@ -19,32 +18,34 @@ declare module 'react-native' {
 
 export async function startPreview(): Promise<void> {
   const parameters = parseParameters(window.location.search);
-  const { data, locale: languageTag = navigator.language } = parameters;
-  const language = resolveLanguage(languageTag);
+  const language = resolveLanguage(getLanguageTag(parameters));
   const direction = getDirection(language);
   document.documentElement.lang = language;
   document.documentElement.dir = direction;
-
-  const clock = createClock(parameters.now);
-  const cache = await caches.open(data === 'demo' ? `demo-${language}` : data);
-  const blobStore = await openLinkedBlobStore(
-    await openBlobStore(cache, clock),
-  );
-  const runtime = createAppRuntime(
-    await createBrowserServices({ parameters, languageTag, blobStore, clock }),
-  );
-  if (data !== 'empty') {
-    await seedData(runtime, blobStore, { dataName: data, language });
-  }
+  const dataSet = await openDataSet(parameters);
 
   const container = document.createElement('div');
   container.id = 'root';
   document.body.prepend(container);
-  createRoot(container).render(
-    <View dir={direction} style={styles.root}>
-      <App runtime={runtime} />
-    </View>,
-  );
+  const root = createRoot(container, { onCaughtError: logUnlessInjected });
+
+  function mountApp(runtime: AppRuntime) {
+    flushSync(() => root.render(null));
+    root.render(
+      <View dir={direction} style={styles.root}>
+        <App runtime={runtime} />
+      </View>,
+    );
+  }
+
+  window.sceneControls = createSceneControls(mountApp);
+  mountApp(dataSet.runtime);
+}
+
+function logUnlessInjected(error: unknown): void {
+  if (!(error instanceof InjectedError)) {
+    console.error(error);
+  }
 }
 
 const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -28,6 +28,7 @@ const PREBUNDLED_MODULES = [
   'i18next',
   'intl-pluralrules',
   'p-timeout',
+  'react-dom',
   'react-error-boundary',
   'react-hook-form',
   'react-i18next',

@@ -6,6 +6,7 @@ import {
 import { createFakeClock } from '../../test/fakes/clock';
 import { createDevice } from '../../test/support/device';
 import { createDemoSet } from './createDemoSet';
+import { createLongTextSet } from './createLongTextSet';
 import { generateRecordSet } from './generateRecordSet';
 
 async function storeRecords(records) {
@@ -19,6 +20,7 @@ async function storeRecords(records) {
 test.each([
   ['English demo', () => createDemoSet('en', createFakeClock()).records],
   ['Arabic demo', () => createDemoSet('ar', createFakeClock()).records],
+  ['long text', () => createLongTextSet('ar', createFakeClock()).records],
   ['usual', () => generateRecordSet('usual')],
 ])(
   'the %s records satisfy the database and entity schemas',

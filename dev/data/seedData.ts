@@ -7,6 +7,7 @@ import { encodeImage } from '../encodeImage';
 import type { LinkedBlobStore } from '../storage/linkedBlobStore';
 import { createDemoSet } from './createDemoSet';
 import { createLargeSet } from './createLargeSet';
+import { createLongTextSet } from './createLongTextSet';
 import type { Picture } from './pictures/svg';
 import { formatSvg } from './pictures/svg';
 import type { SeedSet } from './seedSet';
@@ -17,15 +18,21 @@ const SEEDED_KEY = '/flags/seeded';
 export async function seedData(
   runtime: AppRuntime,
   blobStore: LinkedBlobStore,
-  { dataName, language }: { dataName: 'demo' | 'large'; language: Language },
+  {
+    dataName,
+    language,
+  }: { dataName: 'demo' | 'long' | 'large'; language: Language },
 ): Promise<void> {
   if (blobStore.hasKey(SEEDED_KEY)) {
     return;
   }
   const { clock } = runtime.services;
   const now = clock.getNow();
-  const seedSet =
-    dataName === 'demo' ? createDemoSet(language, clock) : createLargeSet(now);
+  const seedSet = {
+    demo: () => createDemoSet(language, clock),
+    long: () => createLongTextSet(language, clock),
+    large: () => createLargeSet(now),
+  }[dataName]();
   const { projects, settings } = seedSet.records;
   // Otherwise a notification would cover the first screen.
   settings.notifiedProjectIds = projects

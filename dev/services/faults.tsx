@@ -1,0 +1,88 @@
+import { StorageFullError } from '../../src/domain/errors';
+import type { AppServices } from '../../src/services/appServices';
+
+/** A `stalled` call never settles, which holds the app in its busy state. */
+export type Fault =
+  | 'stalledDatabase'
+  | 'failedRead'
+  | 'fullStorage'
+  | 'stalledResize'
+  | 'stalledPdf'
+  | 'failedPdf'
+  | 'stalledFileStore'
+  | 'failedDateInput';
+
+export class InjectedError extends Error {}
+
+const WRITE = /^\s*(INSERT|UPDATE|DELETE)\b/i;
+const READ = /^\s*(SELECT|WITH)\b/i;
+
+/** Wraps `services` so that they stall or fail while `faults` holds the matching fault. */
+export function injectFaults(
+  services: AppServices,
+  faults: ReadonlySet<Fault>,
+): AppServices {
+  const { sqliteDriver, imageResizer, pdfRenderer, fileStore } = services;
+
+  async function stallOn(fault: Fault) {
+    if (faults.has(fault)) {
+      await new Promise(() => {});
+    }
+  }
+
+  function throwOn(fault: Fault) {
+    if (faults.has(fault)) {
+      const ErrorClass =
+        fault === 'fullStorage' ? StorageFullError : InjectedError;
+      throw new ErrorClass(`fault ${fault} is injected`);
+    }
+  }
+
+  return {
+    ...services,
+    sqliteDriver: {
+      ...sqliteDriver,
+      async open(databaseName) {
+        throwOn('fullStorage');
+        const connection = await sqliteDriver.open(databaseName);
+        return {
+          ...connection,
+          async execute(sql, parameters) {
+            await stallOn('stalledDatabase');
+            if (READ.test(sql)) {
+              throwOn('failedRead');
+            } else if (WRITE.test(sql)) {
+              throwOn('fullStorage');
+            }
+            return connection.execute(sql, parameters);
+          },
+        };
+      },
+    },
+    imageResizer: {
+      async resizeImage(...resizeArguments) {
+        await stallOn('stalledResize');
+        return imageResizer.resizeImage(...resizeArguments);
+      },
+    },
+    pdfRenderer: {
+      ...pdfRenderer,
+      async renderPdf(...renderArguments) {
+        await stallOn('stalledPdf');
+        throwOn('failedPdf');
+        return pdfRenderer.renderPdf(...renderArguments);
+      },
+    },
+    fileStore: {
+      ...fileStore,
+      async getFreeByteCount() {
+        await stallOn('stalledFileStore');
+        return faults.has('fullStorage') ? 0 : fileStore.getFreeByteCount();
+      },
+    },
+    DateTimeInput(props) {
+      throwOn('failedDateInput');
+      return <services.DateTimeInput {...props} />;
+    },
+  };
+}
