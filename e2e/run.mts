@@ -3,18 +3,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
-import { build, preview } from 'vite';
+import { startPreviewServer } from './support/server.mts';
 
 const CONCURRENCY = 2;
-const VITE_OPTIONS = {
-  configFile: 'dev/vite.config.mts',
-  logLevel: 'error',
-} as const;
-
-async function startServer() {
-  await build(VITE_OPTIONS);
-  return preview({ ...VITE_OPTIONS, preview: { port: 0 } });
-}
 
 function listJourneyPaths(): string[] {
   const requestedPaths = process.argv.slice(2);
@@ -25,8 +16,7 @@ function listJourneyPaths(): string[] {
         .map(name => `e2e/${name}`);
 }
 
-const server = process.env.PREVIEW_URL ? null : await startServer();
-const previewUrl = process.env.PREVIEW_URL || server?.resolvedUrls?.local[0];
+const stopServer = await startPreviewServer();
 const testProcess = spawn(
   process.execPath,
   [
@@ -36,8 +26,8 @@ const testProcess = spawn(
     `--test-concurrency=${CONCURRENCY}`,
     ...listJourneyPaths(),
   ],
-  { stdio: 'inherit', env: { ...process.env, PREVIEW_URL: previewUrl } },
+  { stdio: 'inherit' },
 );
 const [exitCode] = await once(testProcess, 'exit');
-await server?.close();
+await stopServer();
 process.exitCode = exitCode ?? 1;

@@ -25,7 +25,9 @@ const CONTROL_SELECTOR = [
 
 /** Asserts WCAG AA, and that every visible control has a role, a name and a 44 px target. */
 export async function checkAccessibility(page: Page): Promise<void> {
-  await page.evaluate(axeSource);
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axeSource);
+  }
   const problems = [
     ...(await findWcagViolations(page)),
     ...(await findControlProblems(page)),
@@ -38,6 +40,7 @@ async function findWcagViolations(page: Page): Promise<string[]> {
     tags =>
       axe.run({
         runOnly: tags,
+        resultTypes: ['violations'],
         // Phones scroll by touch and by screen reader, with no keyboard focus.
         rules: { 'scrollable-region-focusable': { enabled: false } },
       }),

@@ -15,6 +15,7 @@ export interface PreviewOptions extends PreviewQuery {
   colorScheme?: 'light' | 'dark';
   viewport?: { width: number; height: number };
   deviceScaleFactor?: number;
+  reducedMotion?: 'reduce';
 }
 
 export interface Preview {
@@ -32,6 +33,7 @@ export async function openPreview({
   colorScheme = 'light',
   viewport = { width: 390, height: 844 },
   deviceScaleFactor = 1,
+  reducedMotion,
   ...initialQuery
 }: PreviewOptions = {}): Promise<Preview> {
   const previewUrl = process.env.PREVIEW_URL;
@@ -44,6 +46,7 @@ export async function openPreview({
     colorScheme,
     viewport,
     deviceScaleFactor,
+    reducedMotion,
     timezoneId: 'Asia/Riyadh',
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);

@@ -1,0 +1,116 @@
+import { strToU8, zipSync } from 'fflate';
+import { createEmptyRecordSet } from '../../../dev/data/seedSet';
+import type { TestFile } from '../../support/files';
+import { chooseFiles, downloadFile } from '../../support/files';
+import type { Label, Scene, Scenes, Step } from '../scene';
+import { addFault, chooseFile, expectText, tap, tapRow } from '../steps';
+import { TO_SETTINGS, TO_VISIT } from './paths';
+
+function createFile(content: Uint8Array): TestFile {
+  return {
+    name: 'jawla-backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(content),
+  };
+}
+
+/** A backup without records, exported before the demo's latest visits. */
+function zipBackup(changes: object = {}): Uint8Array {
+  const records = createEmptyRecordSet();
+  const data = {
+    ...records,
+    settings: [records.settings],
+    schemaVersion: 1,
+    exportedAt: '2027-01-04T14:30:00Z',
+    ...changes,
+  };
+  return zipSync({ 'data.json': strToU8(JSON.stringify(data)) });
+}
+
+function importFile(content: Uint8Array): Step {
+  return chooseFile('backup.import.action', () => createFile(content));
+}
+
+function createRefusalScene(content: Uint8Array, message: Label): Scene {
+  return { steps: [...TO_SETTINGS, importFile(content), expectText(message)] };
+}
+
+const importOwnExport: Step = async ({ page, resolveLabel }) => {
+  const getRow = (label: Label) =>
+    page.getByRole('button', { name: resolveLabel(label) });
+  const backup = await downloadFile(getRow('backup.export.action'));
+  await chooseFiles(getRow('backup.import.action'), [backup]);
+};
+
+const exportBackup = tapRow('backup.export.action');
+const expectSummary = expectText('backup.import.warning');
+
+export const BACKUP_SCENES: Scenes = {
+  'export-progress': {
+    steps: [
+      ...TO_SETTINGS,
+      addFault('stalledFileStore'),
+      exportBackup,
+      expectText('backup.export.progress'),
+    ],
+  },
+  'export-failed': {
+    steps: [
+      ...TO_SETTINGS,
+      addFault('fullStorage'),
+      exportBackup,
+      expectText('backup.export.failed'),
+    ],
+  },
+  'import-summary': { steps: [...TO_SETTINGS, importOwnExport, expectSummary] },
+  'import-summary-older': {
+    steps: [...TO_SETTINGS, importFile(zipBackup()), expectSummary],
+  },
+  'import-progress': {
+    steps: [
+      ...TO_SETTINGS,
+      importFile(zipBackup()),
+      expectSummary,
+      addFault('stalledDatabase'),
+      tap('common.actions.confirm'),
+      expectText('backup.import.progress'),
+    ],
+  },
+  'import-not-zip': createRefusalScene(
+    strToU8('Site notes, not an archive'),
+    'backup.refusals.notZip',
+  ),
+  'import-damaged': createRefusalScene(
+    zipBackup().slice(0, -30),
+    'backup.refusals.damagedArchive',
+  ),
+  'import-newer': createRefusalScene(
+    zipBackup({ schemaVersion: 99 }),
+    'backup.refusals.newerVersion',
+  ),
+  'import-invalid': createRefusalScene(
+    zipBackup({ projects: [{}] }),
+    'backup.refusals.invalidRecords',
+  ),
+
+  'recovery-update': {
+    statements: ['PRAGMA user_version = 99'],
+    steps: [expectText('backup.recovery.updateTitle')],
+  },
+  'recovery-unreadable': {
+    faults: ['failedRead'],
+    steps: [expectText('backup.recovery.unreadableTitle')],
+  },
+  'recovery-storage-full': {
+    faults: ['fullStorage'],
+    steps: [expectText('backup.recovery.storageFullTitle')],
+  },
+  'recovery-screen': {
+    faults: ['failedDateInput'],
+    steps: [
+      ...TO_VISIT,
+      tapRow('visits.date.change'),
+      expectText('backup.recovery.screenErrorTitle'),
+    ],
+  },
+};

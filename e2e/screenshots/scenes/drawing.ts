@@ -1,0 +1,101 @@
+import type { Scenes, Step } from '../scene';
+import {
+  addFault,
+  drawOn,
+  expectControl,
+  expectModal,
+  expectSaveError,
+  expectText,
+  tap,
+  tapBack,
+  tapSave,
+} from '../steps';
+import { PERSON, TO_VISIT, VISIT_ID } from './paths';
+
+const openMarkedPhoto = tap(t => t('visits.photos.markedPhoto', { number: 1 }));
+const expectCanvas: Step = ({ page }) => page.locator('canvas').waitFor();
+const TO_MARKUP = [...TO_VISIT, openMarkedPhoto, expectCanvas];
+const TO_SIGNATURE = [...TO_VISIT, tap('visits.addAttendee'), expectCanvas];
+const TO_SIGNED = [
+  ...TO_SIGNATURE,
+  tap(PERSON, 'radio'),
+  drawOn('signatures.pad'),
+];
+const TO_ATTENDEE = [...TO_VISIT, tap(PERSON), expectModal];
+
+export const DRAWING_SCENES: Scenes = {
+  markup: { steps: TO_MARKUP },
+  'markup-original': {
+    steps: [
+      ...TO_MARKUP,
+      tap('photos.versions.original', 'radio'),
+      expectCanvas,
+    ],
+  },
+  'markup-missing-file': {
+    statements: [
+      `UPDATE photos SET original_path = 'photos/missing.jpg', marked_path = 'photos/missing-marked.jpg' WHERE id = '${VISIT_ID}-photo-0'`,
+    ],
+    steps: [...TO_VISIT, openMarkedPhoto, expectText('photos.missing')],
+  },
+  'markup-marks-lost': {
+    statements: [
+      `UPDATE photos SET marked_path = 'photos/missing.jpg' WHERE id = '${VISIT_ID}-photo-0'`,
+    ],
+    steps: [...TO_MARKUP, expectText('photos.marksLost')],
+  },
+  'markup-not-saved': {
+    steps: [
+      ...TO_MARKUP,
+      tap('common.actions.clear'),
+      addFault('fullStorage'),
+      tapSave,
+      expectSaveError,
+    ],
+  },
+  'markup-discard': {
+    steps: [
+      ...TO_MARKUP,
+      tap('common.actions.clear'),
+      tap('common.actions.close'),
+      expectModal,
+    ],
+  },
+  'markup-delete': {
+    steps: [...TO_MARKUP, tap('photos.delete.action'), expectModal],
+  },
+
+  signature: { steps: TO_SIGNATURE },
+  'signature-signed': { steps: TO_SIGNED },
+  'signature-locating': {
+    query: { location: 'timeout' },
+    steps: TO_SIGNATURE,
+    scrollTo: 'signatures.signAbove',
+  },
+  'signature-location-denied': {
+    query: { location: 'denied' },
+    steps: [...TO_SIGNATURE, expectText('signatures.locationDenied')],
+    scrollTo: 'signatures.locationDenied',
+  },
+  'signature-directory': {
+    steps: [...TO_SIGNATURE, tap('signatures.directory'), expectModal],
+  },
+  'signature-not-saved': {
+    steps: [
+      ...TO_SIGNED,
+      addFault('fullStorage'),
+      tap('common.actions.confirm'),
+      expectSaveError,
+    ],
+  },
+  'signature-discard': { steps: [...TO_SIGNED, tapBack, expectModal] },
+
+  attendee: { steps: TO_ATTENDEE },
+  'attendee-delete': {
+    steps: [
+      ...TO_ATTENDEE,
+      tap('signatures.delete.action'),
+      expectControl('common.actions.delete'),
+    ],
+  },
+};

@@ -1,0 +1,102 @@
+import { PEOPLE } from '../../../dev/data/demoDirectory';
+import type { Scenes, Step } from '../scene';
+import {
+  addFault,
+  expectControl,
+  expectModal,
+  expectSaveError,
+  expectText,
+  fillField,
+  searchFor,
+  tap,
+  tapSave,
+} from '../steps';
+import {
+  createFallbackScenes,
+  EMPTY,
+  PERSON,
+  TO_PEOPLE,
+  TO_PROJECT,
+  TO_PROJECTS,
+} from './paths';
+
+const TO_PERSON = [
+  ...TO_PEOPLE,
+  tap(PERSON),
+  expectControl('people.delete.action'),
+];
+const TO_LINK = [
+  ...TO_PROJECT,
+  tap('people.link.title'),
+  expectText('people.link.linked'),
+];
+/** The row comes before its call button, whose name has the person's too. */
+const openLinkedPerson: Step = ({ page, resolveLabel }) =>
+  page
+    .getByRole('button', { name: resolveLabel(PERSON) })
+    .first()
+    .click();
+const TO_LINKED = [...TO_PROJECT, openLinkedPerson, expectModal];
+
+export const PEOPLE_SCENES: Scenes = {
+  people: { steps: [...TO_PEOPLE, expectControl(PERSON)] },
+  'people-empty': {
+    query: EMPTY,
+    steps: [...TO_PEOPLE, expectText('people.empty.title')],
+  },
+  'people-no-results': {
+    steps: [
+      ...TO_PEOPLE,
+      searchFor('zzz'),
+      expectText('people.noResults.title'),
+    ],
+  },
+  ...createFallbackScenes('people', {
+    path: TO_PROJECTS,
+    open: tap('common.tabs.people', 'tab'),
+  }),
+
+  person: { steps: TO_PERSON },
+  'person-projects': { steps: TO_PERSON, scrollTo: 'people.form.projects' },
+  'person-new-invalid': {
+    steps: [
+      ...TO_PEOPLE,
+      tap('people.add'),
+      fillField('people.form.email', 'noura@'),
+      tapSave,
+      expectText('common.validation.email'),
+    ],
+  },
+  'person-not-saved': {
+    steps: [
+      ...TO_PERSON,
+      fillField('people.form.phone', '0501234567'),
+      addFault('fullStorage'),
+      tapSave,
+      expectSaveError,
+    ],
+  },
+  'person-delete': {
+    steps: [...TO_PERSON, tap('people.delete.action'), expectModal],
+  },
+
+  'link-person': { steps: TO_LINK },
+  'link-person-role': {
+    steps: [...TO_LINK, tap(PEOPLE.huda.name), expectModal],
+  },
+  'link-person-new': {
+    steps: [
+      ...TO_LINK,
+      tap('people.link.addNew'),
+      expectControl('people.form.saveAndLink'),
+    ],
+  },
+  'linked-person': { steps: TO_LINKED },
+  'linked-person-unlink': {
+    steps: [
+      ...TO_LINKED,
+      tap('people.unlink.action'),
+      expectText('people.unlink.message'),
+    ],
+  },
+};

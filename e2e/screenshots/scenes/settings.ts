@@ -1,0 +1,74 @@
+import { VISIT_TYPES } from '../../../dev/data/demoDirectory';
+import type { Scenes } from '../scene';
+import {
+  expectControl,
+  expectModal,
+  expectText,
+  fillField,
+  tap,
+  tapRow,
+  tapSave,
+} from '../steps';
+import { createFallbackScenes, EMPTY, TO_PROJECTS, TO_SETTINGS } from './paths';
+
+const TO_TYPES = [...TO_SETTINGS, tapRow('settings.visitTypes')];
+const TO_TYPE = [
+  ...TO_TYPES,
+  tap(VISIT_TYPES.inspection.name),
+  expectText('visitTypes.editor.checklist'),
+];
+
+export const SETTINGS_SCENES: Scenes = {
+  settings: { steps: TO_SETTINGS },
+  'settings-first-launch': { query: EMPTY, steps: TO_SETTINGS },
+  'settings-notifications-denied': {
+    query: { notifications: 'denied' },
+    steps: [...TO_SETTINGS, expectText('settings.permission.denied')],
+    scrollTo: 'settings.reminders',
+  },
+  'settings-invalid': {
+    steps: [
+      ...TO_SETTINGS,
+      fillField('settings.staleDays', '999'),
+      expectText(/365/),
+    ],
+  },
+  ...createFallbackScenes('settings', {
+    path: TO_PROJECTS,
+    open: tap('common.tabs.settings', 'tab'),
+  }),
+  'prepared-by': {
+    steps: [
+      ...TO_SETTINGS,
+      tapRow('settings.preparedBy'),
+      expectText('settings.author.explanation'),
+    ],
+  },
+
+  'visit-types': {
+    statements: ["UPDATE visit_types SET archived = 1 WHERE id = 'type-2'"],
+    steps: [...TO_TYPES, expectText('visitTypes.list.archived')],
+  },
+  'visit-types-empty': {
+    query: EMPTY,
+    steps: [...TO_TYPES, expectText('visitTypes.list.emptyTitle')],
+  },
+  'visit-type': { steps: TO_TYPE },
+  'visit-type-new-invalid': {
+    steps: [
+      ...TO_TYPES,
+      tap('visitTypes.newType'),
+      tapSave,
+      expectText('common.validation.required'),
+    ],
+  },
+  'visit-type-delete': {
+    statements: ['DELETE FROM projects'],
+    steps: [
+      ...TO_TYPE,
+      tap('visitTypes.editor.delete'),
+      expectModal,
+      expectControl('common.actions.delete'),
+    ],
+  },
+};

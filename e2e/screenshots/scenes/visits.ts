@@ -1,0 +1,149 @@
+import { createPhotoFile } from '../../support/files';
+import { FLANGE_LABEL } from '../../../dev/data/demoDirectory';
+import type { Scenes } from '../scene';
+import {
+  addFault,
+  chooseFile,
+  expectControl,
+  expectModal,
+  expectText,
+  fillField,
+  tap,
+  tapRow,
+} from '../steps';
+import {
+  createFallbackScenes,
+  TO_PROJECT,
+  TO_VISIT,
+  VISIT,
+  VISIT_ID,
+} from './paths';
+
+const CLEAR_VISIT = [
+  ...['photos', 'checklist_items', 'attendances'].map(
+    table => `DELETE FROM ${table} WHERE visit_id = '${VISIT_ID}'`,
+  ),
+  `UPDATE visits SET notes = NULL WHERE id = '${VISIT_ID}'`,
+];
+const TO_EDITOR = [
+  ...TO_VISIT,
+  tap('common.actions.edit'),
+  expectText('visitTypes.items.hint'),
+];
+const tickIssue = tap(FLANGE_LABEL, 'checkbox');
+const shareReport = tap('visits.shareReport');
+
+export const VISIT_SCENES: Scenes = {
+  visit: { steps: TO_VISIT },
+  'visit-checklist': { steps: TO_VISIT, scrollTo: 'visits.checklist.title' },
+  'visit-photos': { steps: TO_VISIT, scrollTo: 'visits.photos.title' },
+  'visit-attendees': { steps: TO_VISIT, scrollTo: 'signatures.attendees' },
+  'visit-empty': { statements: CLEAR_VISIT, steps: TO_VISIT },
+  'visit-issue-fixed': {
+    steps: [
+      ...TO_VISIT,
+      tickIssue,
+      expectText(t => t('visits.issue.fixedIn', { number: 12 })),
+    ],
+  },
+  'visit-new-item': {
+    steps: [
+      ...TO_VISIT,
+      tap('visits.checklist.addItem'),
+      fillField('visits.checklist.newItem', 'PRV-2'),
+    ],
+  },
+  'visit-not-saved': {
+    steps: [
+      ...TO_VISIT,
+      addFault('fullStorage'),
+      tickIssue,
+      expectText('visits.changesNotSaved'),
+    ],
+  },
+  'visit-photo-saving': {
+    steps: [
+      ...TO_VISIT,
+      addFault('stalledResize'),
+      chooseFile('visits.camera', () =>
+        createPhotoFile({ width: 80, height: 60 }),
+      ),
+      expectText('common.saveStatus.saving'),
+    ],
+    scrollTo: 'visits.photos.title',
+  },
+  'visit-photo-failed': {
+    steps: [
+      ...TO_VISIT,
+      chooseFile('visits.gallery', () => ({
+        name: 'site.jpg',
+        mimeType: 'image/jpeg',
+        buffer: Buffer.from('not an image'),
+      })),
+      expectText('visits.photos.unreadable'),
+    ],
+    scrollTo: 'visits.photos.title',
+  },
+  'visit-missing-files': {
+    statements: [
+      `UPDATE photos SET original_path = 'photos/missing-' || id || '.jpg' WHERE visit_id = '${VISIT_ID}'`,
+      `UPDATE attendances SET signature_path = 'signatures/missing-' || id || '.png' WHERE visit_id = '${VISIT_ID}'`,
+    ],
+    steps: [...TO_VISIT, expectText('common.media.missing')],
+    scrollTo: 'visits.photos.title',
+  },
+  'visit-camera-denied': {
+    query: { camera: 'denied' },
+    steps: [...TO_VISIT, tap('visits.camera'), expectModal],
+  },
+  'visit-date': {
+    steps: [...TO_VISIT, tapRow('visits.date.change'), expectModal],
+  },
+  'visit-menu': {
+    steps: [...TO_VISIT, tap('visits.moreActions'), expectModal],
+  },
+  'visit-delete': {
+    steps: [
+      ...TO_VISIT,
+      tap('visits.moreActions'),
+      tap('visits.delete.action'),
+      expectControl('common.actions.delete'),
+    ],
+  },
+  ...createFallbackScenes('visit', {
+    path: TO_PROJECT,
+    open: tap(VISIT),
+    deletion: `DELETE FROM visits WHERE id = '${VISIT_ID}'`,
+  }),
+
+  'checklist-edit': { steps: TO_EDITOR },
+  'checklist-edit-undo': {
+    steps: [
+      ...TO_EDITOR,
+      ({ page, resolveLabel }) =>
+        page
+          .getByRole('button', { name: resolveLabel('common.actions.remove') })
+          .first()
+          .click(),
+      expectControl('common.actions.undo'),
+    ],
+  },
+  'checklist-edit-remove-issue': {
+    steps: [...TO_EDITOR, tapRow('common.actions.remove'), expectModal],
+  },
+
+  'report-progress': {
+    statements: CLEAR_VISIT,
+    faults: ['stalledPdf'],
+    steps: [
+      ...TO_VISIT,
+      shareReport,
+      expectText('reports.progress.converting'),
+    ],
+  },
+  'report-failed': {
+    statements: CLEAR_VISIT,
+    faults: ['failedPdf'],
+    steps: [...TO_VISIT, shareReport, expectText('reports.errors.title')],
+  },
+};
