@@ -132,7 +132,7 @@ function saveStrokes(runtime, photo, strokes, isCleared = false) {
 
 /**
  * `run` resolves when the user is told that the action succeeded.
- * `mayLeaveEmptyDatabase` allows a third outcome besides the old and the new data.
+ * `deathMayLeaveEmptyDatabase` allows a third outcome besides the old and the new data.
  */
 export const ACTIONS = [
   {
@@ -205,6 +205,6 @@ export const ACTIONS = [
     },
     run: runImportFlow,
     // The damaged file is renamed before its replacement is filled. It is kept, with its media.
-    mayLeaveEmptyDatabase: true,
+    deathMayLeaveEmptyDatabase: true,
   },
 ];

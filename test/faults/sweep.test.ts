@@ -56,15 +56,15 @@ async function recordBaseline(action) {
   expect(newData).not.toEqual(oldData);
   expect(JSON.stringify([oldData, newData])).not.toContain('missing file');
 
-  const failure = action.mayLeaveEmptyDatabase
-    ? [oldData, await readUserData(createDevice())]
-    : [oldData];
+  const emptyData = action.deathMayLeaveEmptyDatabase
+    ? [await readUserData(createDevice())]
+    : [];
   return {
     operationNames,
     allowedData: {
       success: [newData],
-      failure,
-      nothing: [...failure, newData],
+      failure: [oldData],
+      nothing: [oldData, newData, ...emptyData],
     },
   };
 }

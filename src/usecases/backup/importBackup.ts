@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import { DATABASE_NAME } from '../../database/database';
 import type { RecordSet } from '../../domain/entities';
 import {
   getMediaDirectoryName,
@@ -14,16 +13,13 @@ import type { AppRuntime } from '../../runtime';
 import { attemptDrain } from '../media/drainPendingDeletions';
 import { resolveMediaPath } from '../media/mediaDirectory';
 import { discardTemporaryFile } from '../photos/storePhoto';
-import type { StorageContext } from '../storageContext';
 import { getRecoveryDirectory } from '../temporaryDirectories';
 import { waitForPendingWork } from '../waitForPendingWork';
 import { discardArchive } from './backupFiles';
+import { replaceDamagedDatabase } from './damagedDatabase';
 import type { ProgressListener } from './extractMedia';
 import { extractMedia, moveMedia } from './extractMedia';
 import type { InspectedBackup } from './inspectBackup';
-
-/** The database file comes last: SQLite deletes a log that it finds beside a new database. */
-const DATABASE_FILE_SUFFIXES = ['-wal', '-shm', '-journal', ''];
 
 /** Drops what is held in memory for the replaced records. */
 async function forgetReplacedRecords(runtime: AppRuntime): Promise<void> {
@@ -90,19 +86,6 @@ export function importBackup(
   );
 }
 
-function renameDamagedDatabase({ database, services }: StorageContext) {
-  const { fileStore, sqliteDriver } = services;
-  const path = sqliteDriver.getDatabasePath(DATABASE_NAME);
-  const damagedPath = `${path}.damaged-${createUuid()}`;
-  return database.runWhileClosed(async () => {
-    for (const suffix of DATABASE_FILE_SUFFIXES) {
-      if ((await fileStore.getByteCount(path + suffix)) !== null) {
-        await fileStore.moveFile(path + suffix, damagedPath + suffix);
-      }
-    }
-  });
-}
-
 /**
  * Imports into a new database. The damaged one is renamed only once the media
  * has been extracted and checked. Its media directory stays, because only the
@@ -125,9 +108,10 @@ export function importOverDamagedDatabase(
         stagingDirectory,
         onProgress,
       );
-      await renameDamagedDatabase(runtime);
-      await replaceData(runtime, backup.records, mediaDirectory =>
-        moveMedia(fileStore, stagingDirectory, mediaDirectory),
+      await replaceDamagedDatabase(runtime, () =>
+        replaceData(runtime, backup.records, mediaDirectory =>
+          moveMedia(fileStore, stagingDirectory, mediaDirectory),
+        ),
       );
     } finally {
       await discardTemporaryFile(runtime, stagingDirectory);
