@@ -6,6 +6,7 @@ import {
   serializeBackup,
 } from '../../domain/backupFormat';
 import { formatSiteTime } from '../../i18n/formatDate';
+import { listPendingPhotos } from '../../repositories/pendingPhotos';
 import { readRecordSet } from '../../repositories/recordSet';
 import { updateSettings } from '../../repositories/settings';
 import type { AppRuntime } from '../../runtime';
@@ -88,8 +89,9 @@ export async function createBackup(
   runtime: AppRuntime,
 ): Promise<ExportedBackup> {
   const isTextStored = await waitForPendingWork(runtime);
-  const hasUnsavedWork =
-    !isTextStored || runtime.photoQueue.state.getState().photos.length > 0;
+  // The rows, not the queue, which still lists a failed photo whose visit was deleted.
+  const pendingPhotos = await listPendingPhotos(runtime.database);
+  const hasUnsavedWork = !isTextStored || pendingPhotos.length > 0;
   const archive = await runtime.mediaLock.runExclusive(() =>
     writeArchive(runtime),
   );

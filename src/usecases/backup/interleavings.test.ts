@@ -13,6 +13,7 @@ import { cleanUpAtLaunch } from '../cleanUpAtLaunch';
 import { pickPhotos } from '../photos/addPhotos';
 import { deleteProject } from '../projects/deleteProject';
 import { runStaleCheck } from '../reminders/runStaleCheck';
+import { deleteVisit } from '../visits/deleteVisit';
 import { createBackup } from './exportBackup';
 
 const NOTES = 'Crack at grid B4';
@@ -87,6 +88,16 @@ describe('export', () => {
     });
   });
 
+  test('does not report a failed photo whose visit was deleted', async () => {
+    await queuePhotos([Buffer.from('not an image')]);
+    await device.runtime.photoQueue.waitUntilIdle();
+    await deleteVisit(device.runtime, visitId);
+
+    expect(await createBackup(device.runtime)).toMatchObject({
+      hasUnsavedWork: false,
+    });
+  });
+
   test('finishes during a stale check', async () => {
     const finishCheck = await startPausedStaleCheck();
 
@@ -134,7 +145,7 @@ describe('import', () => {
 
     await expect(importArchive(device, archive)).rejects.toThrow();
 
-    expect(device.runtime.autosave.getDraftText('notes')).toBe(NOTES);
+    expect(device.runtime.autosave.getDraftTexts().get('notes')).toBe(NOTES);
   });
 
   test('during a stale check lists no replaced project as notified', async () => {
