@@ -40,7 +40,7 @@ async function runAction(device, action, fault) {
   return { outcome, operationNames };
 }
 
-async function relaunch(device) {
+async function relaunchAndRecover(device) {
   await device.relaunch();
   await recoverAtLaunch(device.runtime);
   await device.runtime.photoQueue.waitUntilIdle();
@@ -81,7 +81,7 @@ async function verifyFault(action, fault, allowedData) {
     expect(allowedData[outcome]).toContainEqual(await readUserData(device));
   }
 
-  await relaunch(device);
+  await relaunchAndRecover(device);
   expect(allowedData[outcome]).toContainEqual(await readUserData(device));
   const files = await listUnaccountedFiles(device);
   expect(files.filter(file => !retainedHashes.includes(file.hash))).toEqual([]);

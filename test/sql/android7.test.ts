@@ -91,15 +91,15 @@ test.each(READ_CALLS)(
 test.each(WRITE_CALLS)(
   '%s changes the same rows on both engines',
   async (name, ...parameters) => {
-    async function write(database) {
+    async function runWrite(database) {
       const rowsBefore = await dumpTables(database);
       await repositories[name](database, ...parameters);
       return { rowsBefore, rowsAfter: await dumpTables(database) };
     }
 
-    const expectedRows = await runOnEngine(SqlJs, write);
+    const expectedRows = await runOnEngine(SqlJs, runWrite);
 
     expect(expectedRows.rowsAfter).not.toEqual(expectedRows.rowsBefore);
-    expect(await runOnEngine(Android7SqlJs, write)).toEqual(expectedRows);
+    expect(await runOnEngine(Android7SqlJs, runWrite)).toEqual(expectedRows);
   },
 );
