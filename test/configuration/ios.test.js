@@ -144,6 +144,12 @@ describe('privacy', () => {
   });
 });
 
+test('a release build, which has no default dev menu configuration, passes an empty one', () => {
+  expect(appDelegate).toContain(
+    'RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration()',
+  );
+});
+
 test('the scene manifest names the scene delegate', () => {
   const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
 
