@@ -1,7 +1,8 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { addMinutes, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimeInputProps } from '../dateTimeInput';
