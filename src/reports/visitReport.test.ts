@@ -99,7 +99,7 @@ describe('an issue', () => {
   test.each([
     [1, 'Flange New issue Note 1'],
     [2, 'Flange Open since visit 1 Note 2'],
-    [3, 'Flange Fixed at this visit Note 3'],
+    [3, 'Flange Fixed in this visit Note 3'],
   ])('is shown as it stood at visit %i', async (number, expectedText) => {
     expect((await printIssueHistory(number)).text).toContain(expectedText);
   });

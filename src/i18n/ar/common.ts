@@ -18,13 +18,13 @@ export const common = {
   },
   tabs: { projects: 'المشاريع', people: 'الأشخاص', settings: 'الإعدادات' },
   status: { active: 'نشط', on_hold: 'معلّق', completed: 'مكتمل' },
-  personKind: { client: 'عميل', contractor: 'مقاول', other: 'آخر' },
+  personKind: { client: 'عميل', contractor: 'مقاول', other: 'أخرى' },
   saveStatus: { saved: 'تم الحفظ', saving: 'جارٍ الحفظ', failed: 'لم يُحفظ' },
   visitNumber: 'الزيارة {{number}}',
   photoNumber: 'الصورة {{number}}',
   checklistProgress: 'اكتمل {{doneCount}} من {{itemCount}}',
-  locationNotAvailable: 'الموقع غير متاح',
-  accuracy: '±{{meters}} م',
+  locationNotAvailable: 'الإحداثيات غير متاحة',
+  accuracy: '\u2066±{{meters}}\u2069 م',
   today: 'اليوم',
   yesterday: 'أمس',
   list: { separator: ' و', last: '{{items}} و{{lastItem}}' },
@@ -87,7 +87,7 @@ export const common = {
   deleted: {
     title: 'حُذف هذا السجل',
     message: 'لم يعد موجودًا على هذا الهاتف.',
-    back: 'العودة',
+    back: 'الرجوع',
   },
   media: { missing: 'الملف مفقود', unreadable: 'تعذّر العرض' },
   textNotSaved: 'لم يُحفظ النص بعد. {{cause}}',
@@ -96,7 +96,7 @@ export const common = {
     lost: 'أُغلق التطبيق أثناء التصوير. التقط تلك الصورة مرة أخرى.',
   },
   validation: {
-    required: 'أكمل هذا الحقل.',
+    required: 'املأ هذا الحقل.',
     tooLong: 'النص أطول من المسموح: عدد الأحرف {{length}} والحد {{maxLength}}.',
     notACoordinate: 'أدخل الإحداثي بالدرجات العشرية، مثل 24.7136.',
     latitudeRange: 'يجب أن يكون خط العرض بين \u2066-90\u2069 و90.',
@@ -109,18 +109,19 @@ export const common = {
     staleDays: 'أدخل عددًا صحيحًا من الأيام بين {{min}} و{{max}}.',
   },
   errors: {
-    storageFull: 'مساحة الهاتف ممتلئة. أفرغ بعض المساحة ثم أعد المحاولة.',
+    storageFull: 'ذاكرة الهاتف ممتلئة. أفرغ بعض المساحة ثم أعد المحاولة.',
     damagedDatabase:
       'بعض السجلات على هذا الهاتف تالفة. استورد آخر نسخة احتياطية من الإعدادات.',
-    recordNotFound: 'حُذف هذا السجل.',
+    recordNotFound: 'حُذف هذا السجل. ارجع إلى الشاشة السابقة.',
     unknown:
       'تعذّر الوصول إلى ذاكرة الهاتف. أعد المحاولة، وإن تكرر الأمر فأعد تشغيل التطبيق.',
     limits: {
       checklistItems:
-        'تتسع الزيارة لـ {{limit}} بند. أزل بعض البنود أو ابدأ زيارة أخرى.',
+        'الحد الأقصى للزيارة {{limit}} بند. أزل بعض البنود أو ابدأ زيارة أخرى.',
       photos:
-        'تتسع الزيارة لـ {{limit}} صورة. احذف بعض الصور أو ابدأ زيارة أخرى.',
-      attendances: 'تتسع الزيارة لـ {{limit}} حاضر. ابدأ زيارة أخرى للبقية.',
+        'الحد الأقصى للزيارة {{limit}} صورة. احذف بعض الصور أو ابدأ زيارة أخرى.',
+      attendances:
+        'الحد الأقصى لحضور الزيارة {{limit}} شخص. ابدأ زيارة أخرى للبقية.',
     },
   },
 };

@@ -21,7 +21,7 @@ export const backup = {
     unsavedWork:
       'Some text or photos could not be saved on this phone, so the backup does not have them. Retry them in their visit, then export again.',
     overLimit:
-      'This backup is larger than Jawla can import. Keep it, and keep this phone’s data. For a backup that imports, delete finished projects and export again.',
+      'This backup is larger than Jawla can import. Keep it, and keep this phone’s data. For a backup that imports, delete completed projects and export again.',
   },
   import: {
     action: 'Import backup',

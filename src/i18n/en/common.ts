@@ -80,7 +80,7 @@ export const common = {
     storageFull: 'The phone’s storage is full. Free some space and try again.',
     damagedDatabase:
       'Some records on this phone are damaged. Import your latest backup from Settings.',
-    recordNotFound: 'This record has been deleted.',
+    recordNotFound: 'This record was deleted. Go back to the previous screen.',
     unknown:
       'Jawla could not use the phone’s storage. Try again, and restart the app if it keeps happening.',
     limits: {

@@ -16,7 +16,7 @@ export const people = {
   noResults: {
     title: 'No people found',
     message: 'Try another name, company, phone number or email.',
-    filteredMessage: 'Nobody of this kind matches. Try all people.',
+    filteredMessage: 'No one of this kind matches. Look through all people.',
     showAll: 'Show all people',
     add: 'Add as a new person',
   },
@@ -49,13 +49,14 @@ export const people = {
       action: 'Call',
       actionFor: 'Call {{name}}',
       noApp: 'No phone app available. Dial {{value}} from another phone.',
-      invalid: 'This is not a number that can be called. Edit the phone first.',
+      invalid:
+        'This is not a number that can be called. Correct it in Edit person.',
     },
     email: {
       action: 'Email',
       actionFor: 'Email {{name}}',
       noApp: 'No email app available. Set one up to write to {{value}}.',
-      invalid: 'This is not an email address. Edit the email first.',
+      invalid: 'This is not an email address. Correct it in Edit person.',
     },
   },
   role: {

@@ -50,9 +50,9 @@ export const projects = {
   },
   deletion: {
     action: 'Delete project',
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     withContents:
-      'This also deletes {{contents}}. It cannot be undone. Linked people stay in the directory.',
+      'This also deletes {{contents}}. It cannot be undone. Linked people stay in People.',
     withoutContents: 'It has no visits. Deleting it cannot be undone.',
     done: 'Project deleted',
   },
@@ -83,7 +83,7 @@ export const projects = {
     title: 'Open issues',
     openSince: 'Open since visit {{number}}',
     latestVisit: 'Last recorded in visit {{number}}',
-    hint: 'An issue closes when you tick it in a visit.',
+    hint: 'Once an issue is fixed, tick its item in a visit.',
     emptyTitle: 'No open issues',
     emptyMessage:
       'Flag a checklist item during a visit, and it stays here until it is ticked.',

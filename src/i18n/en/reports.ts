@@ -20,8 +20,8 @@ export const reports = {
     fixed: 'Fixed',
     new: 'New issue',
     openSince: 'Open since visit {{number}}',
-    lastSeen: 'Last recorded at visit {{number}}',
-    fixedAtVisit: 'Fixed at this visit',
+    lastSeen: 'Last recorded in visit {{number}}',
+    fixedAtVisit: 'Fixed in this visit',
     fixedCount_one: '{{count}} issue fixed',
     fixedCount_other: '{{count}} issues fixed',
   },
@@ -35,7 +35,7 @@ export const reports = {
   photoMissing: 'Photo not available',
   signatureMissing: 'Signature image not available',
   emptyVisit:
-    'No checklist, notes, photos or signatures were recorded at this visit.',
+    'No checklist, notes, photos or signatures were recorded in this visit.',
   emptyProject: 'No visits have been recorded yet.',
   progress: {
     title: 'Preparing the report',
@@ -46,7 +46,7 @@ export const reports = {
   errors: {
     title: 'The report was not shared',
     invalidText:
-      'Some text is too long to save, so the report would lack it. Shorten the marked field, then share again.',
+      'Some text is too long to save, so it would be missing from the report. Shorten the text marked in red, then share again.',
     unsavedPhotos:
       'Visit {{number}} has photos that could not be saved, so the report would be incomplete. Retry, or remove them from the visit.',
     timeout:
