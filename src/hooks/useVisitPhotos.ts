@@ -29,6 +29,19 @@ export function usePhotoPicker(visitId: string) {
   );
 }
 
+/** Returns a function that resolves, once the queue is idle, to whether none of `photoIds` failed. */
+export function useWaitForPhotos() {
+  const { photoQueue } = useRuntime();
+  return useCallback(
+    async (photoIds: readonly string[]) => {
+      await photoQueue.waitUntilIdle();
+      const { photos } = photoQueue.state.getState();
+      return !photos.some(photo => photoIds.includes(photo.id));
+    },
+    [photoQueue],
+  );
+}
+
 export function useRetryPhotos(): (photos: readonly PickedPhoto[]) => void {
   return useRuntime().photoQueue.enqueue;
 }

@@ -10,6 +10,7 @@ export const signatures = {
   locating: 'جارٍ تحديد موقعك…',
   locationUnavailable: 'تعذّر تحديد موقعك. يمكنك التوقيع من دونه.',
   locationDenied: 'إذن الموقع غير مفعّل',
+  added: 'تم حفظ التوقيع',
   notSaved: 'لم يُحفظ التوقيع بعد. {{cause}}',
   discard: 'لم يُضف هذا الحاضر إلى الزيارة بعد.',
   limitReached: 'اكتملت قائمة الحضور',

@@ -10,6 +10,7 @@ export const signatures = {
   locating: 'Finding your location…',
   locationUnavailable: 'No location signal. You can still sign.',
   locationDenied: 'Location access is off',
+  added: 'Attendee added',
   notSaved: 'The signature is not saved yet. {{cause}}',
   discard: 'This attendee has not been added to the visit.',
   limitReached: 'The attendee list is full',

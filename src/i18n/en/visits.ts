@@ -44,6 +44,9 @@ export const visits = {
     empty:
       'No photos yet. Take one with the camera, then tap it to mark it up.',
     markedPhoto: 'Photo {{number}}, marked up',
+    added_one: '{{count}} photo added',
+    added_other: '{{count}} photos added',
+    markUp: 'Mark up',
     retry: 'Retry photo {{number}}',
     remove: 'Remove photo {{number}}',
     removeTitle: 'Remove this photo?',

@@ -19,6 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { useShareReport } from '../reports/useShareReport';
 import { AttendeesSection } from '../signatures/AttendeesSection';
+import { useAttendeeAddedNotice } from './useAdditionNotices';
 import { useAddPhotos } from './useAddPhotos';
 import { VisitHeader } from './VisitHeader';
 import { VisitList } from './VisitList';
@@ -31,6 +32,7 @@ function LoadedVisit({ detail }: { detail: VisitDetail }) {
   const showSnackbar = useSnackbar();
   const { shareReport, reportDialog } = useShareReport({ visitId: visit.id });
   const { addPhotos, permissionDialog } = useAddPhotos(visit.id);
+  useAttendeeAddedNotice(visit.attendeeCount);
 
   function addAttendee() {
     if (visit.attendeeCount < VISIT_LIMITS.attendances) {

@@ -8,6 +8,7 @@ import { useUrlOpener } from '../../hooks/useUrlOpener';
 import type { PhotoSource } from '../../hooks/useVisitPhotos';
 import { usePhotoPicker } from '../../hooks/useVisitPhotos';
 import { describeError } from '../../i18n/describeError';
+import { usePhotosAddedNotice } from './useAdditionNotices';
 
 export type AddPhotos = (
   source: PhotoSource,
@@ -20,6 +21,7 @@ export function useAddPhotos(visitId: string) {
   const showSnackbar = useSnackbar();
   const urlOpener = useUrlOpener();
   const openPicker = usePhotoPicker(visitId);
+  const confirmPhotos = usePhotosAddedNotice();
   const [deniedSource, setDeniedSource] = useState<PhotoSource | null>(null);
 
   const addPhotos = useCallback<AddPhotos>(
@@ -38,12 +40,15 @@ export function useAddPhotos(visitId: string) {
               cause: describeError(new VisitLimitError('photos'), t),
             }),
           });
+        } else if (result.status === 'queued' && !checklistItemId) {
+          // Not awaited, so the camera is ready again at once. An item's row shows its own photos.
+          void confirmPhotos(result.photoIds);
         }
       } catch (error) {
         showSnackbar({ message: describeError(error, t) });
       }
     },
-    [openPicker, showSnackbar, t],
+    [confirmPhotos, openPicker, showSnackbar, t],
   );
 
   function openSettings() {

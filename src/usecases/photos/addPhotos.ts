@@ -14,7 +14,7 @@ import { discardTemporaryFile } from './storePhoto';
 
 export type AddPhotosResult =
   /** `skippedCount` photos were left out because the visit reached its limit. */
-  | { status: 'queued'; skippedCount: number }
+  | { status: 'queued'; photoIds: string[]; skippedCount: number }
   | { status: 'cancelled' | 'denied' | 'unavailable' };
 
 /**
@@ -68,7 +68,7 @@ export async function takePhoto(
   // The queue does not need the stored path, and reports a database that keeps failing.
   await updatePendingPhoto(database, pickedPhoto).catch(() => undefined);
   photoQueue.enqueue([pickedPhoto]);
-  return { status: 'queued', skippedCount: 0 };
+  return { status: 'queued', photoIds: [pickedPhoto.id], skippedCount: 0 };
 }
 
 /** Resolves as soon as the gallery returns; the queue stores the photos. */
@@ -96,5 +96,9 @@ export async function pickPhotos(
   for (const path of skippedPaths) {
     await discardTemporaryFile(runtime, path);
   }
-  return { status: 'queued', skippedCount: skippedPaths.length };
+  return {
+    status: 'queued',
+    photoIds: pickedPhotos.map(photo => photo.id),
+    skippedCount: skippedPaths.length,
+  };
 }
