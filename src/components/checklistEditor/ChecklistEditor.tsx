@@ -125,7 +125,7 @@ export function ChecklistEditor<Item extends EditableItem>({
             label={t('visitTypes.items.newItem')}
             placeholder={t('visitTypes.items.newItemPlaceholder')}
             returnKeyType="next"
-            submitBehavior="submit"
+            blurOnSubmit={false}
             onSubmitEditing={addItem}
             style={layout.fill}
           />

@@ -40,7 +40,7 @@ export function ItemLabelField({
         autoFocus={isEditing}
         label={t('visitTypes.items.label')}
         returnKeyType="done"
-        submitBehavior="blurAndSubmit"
+        blurOnSubmit
         value={value}
         error={error}
         onChangeText={text => {
