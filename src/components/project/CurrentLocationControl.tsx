@@ -24,15 +24,7 @@ export function CurrentLocationControl({
   };
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="locate-outline"
-        label={t(
-          isLocating ? 'projects.location.busy' : 'projects.location.use',
-        )}
-        busy={isLocating}
-        onPress={onLocate}
-      />
+      {/* The result takes the button's position, which is in view; below it could be behind the footer. */}
       {result?.status === 'located' && (
         <Banner
           announce
@@ -53,6 +45,15 @@ export function CurrentLocationControl({
           action={result.status === 'denied' ? settingsAction : undefined}
         />
       )}
+      <Button
+        variant="secondary"
+        icon="locate-outline"
+        label={t(
+          isLocating ? 'projects.location.busy' : 'projects.location.use',
+        )}
+        busy={isLocating}
+        onPress={onLocate}
+      />
     </>
   );
 }
