@@ -7,6 +7,8 @@ html {
 /* The transform makes the body the containing block of fixed elements, so
    modals keep to the phone's width too. */
 body {
+  display: flex;
+  flex-direction: column;
   height: 100%;
   margin: 0 auto;
   overflow: hidden;
@@ -22,7 +24,8 @@ body {
 
 #root {
   display: flex;
-  height: 100%;
+  flex: 1;
+  min-height: 0;
 }
 
 /* Phones draw no outline around a focused field and no scrollbar track. */
@@ -40,10 +43,11 @@ textarea {
   scrollbar-width: none;
 }
 
-/* Stands in for what the system shows over the app. */
+/* Stands in for what the system shows over the app. It stays until it is
+   dismissed, so it sits above the app and leaves the header usable. */
 .system-notice {
-  position: fixed;
-  inset: 8px 8px auto;
+  order: -1;
+  margin: 8px;
   z-index: 10000;
   display: flex;
   border-radius: 16px;

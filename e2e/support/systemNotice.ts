@@ -1,6 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 
-/** The preview's stand-in for a notification or an opened URL. It covers the header until dismissed. */
+/** The preview's stand-in for a notification or an opened URL. */
 export function getSystemNotice(page: Page): Locator {
   return page.getByRole('status', { name: 'System notice' });
 }
