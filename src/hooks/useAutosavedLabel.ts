@@ -5,7 +5,7 @@ import { useRuntime } from '../context/RuntimeContext';
 import type { ChecklistItem } from '../domain/entities';
 import { normalizeLine } from '../domain/text';
 import { itemLabelInputSchema } from '../domain/visitInput';
-import { renameChecklistItem } from '../usecases/checklistEdit/editChecklist';
+import { renameChecklistItem } from '../usecases/checklist/editItem';
 
 /** The props of the field that renames `item`. Invalid text is shown but not written. */
 export function useAutosavedLabel(item: ChecklistItem) {

@@ -1,11 +1,11 @@
-import { appendItem } from '../usecases/checklist/checklistItems';
-import type { ItemKey } from '../usecases/checklist/checklistItems';
 import {
+  appendItem,
   moveChecklistItem,
   removeChecklistItem,
   restoreChecklistItem,
-} from '../usecases/checklistEdit/editChecklist';
-import { readEditableChecklist } from '../usecases/checklistEdit/readEditableChecklist';
+} from '../usecases/checklist/editChecklist';
+import type { ItemKey } from '../usecases/checklist/editItem';
+import { readEditableChecklist } from '../usecases/checklist/readEditableChecklist';
 import { useRecordMutation } from './useRecordMutation';
 import { useRecordQuery } from './useRecordQuery';
 

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { appendItem } from '../usecases/checklist/editChecklist';
+import { setItemDone, setItemNote } from '../usecases/checklist/editItem';
 import { useVisitEdits } from './useVisitEdits';
 import type { ChecklistEntry } from '../domain/summaries';
 import {
@@ -8,11 +10,6 @@ import {
   itemNoteInputSchema,
 } from '../domain/visitInput';
 import { createInputErrorMap, describeError } from '../i18n/describeError';
-import {
-  appendItem,
-  setItemDone,
-  setItemNote,
-} from '../usecases/checklist/checklistItems';
 import { flagItem, unflagItem } from '../usecases/checklist/flagItem';
 import { isItemDone } from '../usecases/visits/visitEdits';
 import { useAutosavedText } from './useAutosavedText';

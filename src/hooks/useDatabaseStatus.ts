@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext';
-import { openDatabase } from '../usecases/openDatabase';
+import { openDatabase } from '../usecases/launch/openDatabase';
 import type { StorageContext } from '../usecases/storageContext';
 
 export function createMediaDirectoryQuery(context: StorageContext) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
-import { deleteLeftoverFiles } from '../usecases/leftoverFiles';
+import { deleteLeftoverFiles } from '../usecases/launch/cleanUpAtLaunch';
+import { recoverAtLaunch } from '../usecases/launch/recoverAtLaunch';
 import type { InterruptedCapture } from '../usecases/photos/resumePhotos';
-import { recoverAtLaunch } from '../usecases/recoverAtLaunch';
 
 /** Finishes the work of the previous run, once the first screen has mounted. */
 export function useLaunchRecovery(): InterruptedCapture | null {

@@ -7,8 +7,7 @@ import {
   listPeople,
 } from '../repositories/people';
 import { listLinkedProjects } from '../repositories/projectPeople';
-import { createPerson } from '../usecases/people/createPerson';
-import { editPerson } from '../usecases/people/editPerson';
+import { createPerson, editPerson } from '../usecases/people/savePerson';
 import { useRecordMutation } from './useRecordMutation';
 import { usePagedRecordQuery, useRecordQuery } from './useRecordQuery';
 

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../context/RuntimeContext';
 import { findNumberedPhoto } from '../repositories/photos';
-import { deletePhoto } from '../usecases/markup/deletePhoto';
 import type { PhotoImage } from '../usecases/markup/loadPhotoImage';
 import { loadPhotoImage } from '../usecases/markup/loadPhotoImage';
 import { saveMarkup } from '../usecases/markup/saveMarkup';
+import { deletePhoto } from '../usecases/photos/deletePhoto';
 import { useRecordMutation } from './useRecordMutation';
 import { useRecordQuery } from './useRecordQuery';
 

@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import type { SqlExecutor } from '../database/executor';
 import type { RecordCounts } from '../domain/backupFormat';
-import { selectColumn, selectCount } from './rows';
+import { selectCount } from './rows';
 
 export async function countStoredRecords(
   executor: SqlExecutor,
@@ -30,14 +29,4 @@ export function countVisitsChangedAfter(
        OR id IN (SELECT visit_id FROM attendances WHERE signed_at > ?)`,
     [instant, instant, instant],
   );
-}
-
-/** Reads every page of the file. */
-export async function isDatabaseIntact(executor: SqlExecutor) {
-  const [result] = await selectColumn(
-    executor,
-    z.string(),
-    'PRAGMA integrity_check(1)',
-  );
-  return result === 'ok';
 }

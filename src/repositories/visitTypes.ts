@@ -39,14 +39,6 @@ export function getNextTypeSortOrder(executor: SqlExecutor) {
   );
 }
 
-export function countVisitsOfType(executor: SqlExecutor, visitTypeId: string) {
-  return selectCount(
-    executor,
-    'SELECT count(*) FROM visits WHERE visit_type_id = ?',
-    [visitTypeId],
-  );
-}
-
 export function findVisitType(executor: SqlExecutor, visitTypeId: string) {
   return selectRow(
     executor,

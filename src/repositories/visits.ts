@@ -2,7 +2,7 @@ import type { SqlExecutor } from '../database/executor';
 import type { Visit } from '../domain/entities';
 import { visitSchema } from '../domain/entities';
 import { RecordNotFoundError } from '../domain/errors';
-import { insertRows, selectRow, updateRow } from './rows';
+import { insertRows, selectCount, selectRow, updateRow } from './rows';
 
 const table = { name: 'visits', schema: visitSchema };
 
@@ -19,6 +19,14 @@ export async function getVisit(executor: SqlExecutor, visitId: string) {
     throw new RecordNotFoundError('visit', visitId);
   }
   return visit;
+}
+
+export function countVisitsOfType(executor: SqlExecutor, visitTypeId: string) {
+  return selectCount(
+    executor,
+    'SELECT count(*) FROM visits WHERE visit_type_id = ?',
+    [visitTypeId],
+  );
 }
 
 export function insertVisits(executor: SqlExecutor, visits: readonly Visit[]) {

@@ -14,10 +14,10 @@ import {
   pickBackupFile,
 } from '../../src/usecases/backup/inspectBackup';
 import { summarizePhone } from '../../src/usecases/backup/summarizePhone';
-import { deletePhoto } from '../../src/usecases/markup/deletePhoto';
 import { saveMarkup } from '../../src/usecases/markup/saveMarkup';
 import { resolveThumbnailPath } from '../../src/usecases/media/mediaDirectory';
 import { pickPhotos, takePhoto } from '../../src/usecases/photos/addPhotos';
+import { deletePhoto } from '../../src/usecases/photos/deletePhoto';
 import { deleteProject } from '../../src/usecases/projects/deleteProject';
 import { addSignature } from '../../src/usecases/signatures/addSignature';
 import { deleteAttendance } from '../../src/usecases/signatures/deleteAttendance';

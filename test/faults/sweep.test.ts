@@ -2,7 +2,7 @@
  * Fails each SQL statement and file operation of each action in turn.
  * `PRINT_FAULT_POINTS=1 npx jest test/faults/sweep` prints how many there are.
  */
-import { recoverAtLaunch } from '../../src/usecases/recoverAtLaunch';
+import { recoverAtLaunch } from '../../src/usecases/launch/recoverAtLaunch';
 import { createDevice } from '../support/device';
 import { ACTIONS, createSeededDevice } from './actions';
 import { listUnaccountedFiles, readUserData } from './deviceState';

@@ -1,22 +1,9 @@
-import {
-  BackupRefusedError,
-  StorageShortfallError,
-} from '../../domain/backupErrors';
+import { BackupRefusedError } from '../../domain/backupErrors';
 import { MEDIA_SUBDIRECTORIES } from '../../domain/backupFormat';
 import { StorageFullError } from '../../domain/errors';
 import type { FileStore } from '../../services/fileStore';
 import { getParentDirectory } from '../media/mediaDirectory';
-import { getStorageShortfall } from '../media/mediaFiles';
-
-export async function assertSpaceFor(
-  fileStore: FileStore,
-  byteCount: number,
-): Promise<void> {
-  const shortfallByteCount = await getStorageShortfall(fileStore, byteCount);
-  if (shortfallByteCount > 0) {
-    throw new StorageShortfallError(shortfallByteCount);
-  }
-}
+import { discardTemporaryPath } from '../temporaryFiles';
 
 /** The size of each file by media path, from one listing per subdirectory. */
 export async function listMediaByteCounts(
@@ -39,14 +26,12 @@ export function sumByteCounts(byteCounts: Iterable<number>): number {
   return [...byteCounts].reduce((total, byteCount) => total + byteCount, 0);
 }
 
-/** Deletes an archive with its temporary directory. After a failure, the next launch does. */
-export async function discardArchive(
+/** Deletes an archive with its temporary directory. */
+export function discardArchive(
   fileStore: FileStore,
   archivePath: string,
 ): Promise<void> {
-  await fileStore
-    .deletePath(getParentDirectory(archivePath))
-    .catch(() => undefined);
+  return discardTemporaryPath(fileStore, getParentDirectory(archivePath));
 }
 
 /** The zip library's errors do not tell causes apart, except for full storage. */

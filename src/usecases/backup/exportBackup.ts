@@ -11,13 +11,13 @@ import { readRecordSet } from '../../repositories/recordSet';
 import { updateSettings } from '../../repositories/settings';
 import type { AppRuntime } from '../../runtime';
 import type { Clock } from '../../services/clock';
+import { assertSpaceFor } from '../freeStorage';
 import { drainPendingDeletions } from '../media/drainPendingDeletions';
 import { getMediaDirectory } from '../media/mediaDirectory';
 import type { StorageContext } from '../storageContext';
-import { createTemporaryDirectory } from '../temporaryDirectories';
+import { createTemporaryDirectory } from '../temporaryFiles';
 import { waitForPendingWork } from '../waitForPendingWork';
 import {
-  assertSpaceFor,
   discardArchive,
   listMediaByteCounts,
   sumByteCounts,

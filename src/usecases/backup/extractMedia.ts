@@ -2,11 +2,8 @@ import { BackupRefusedError } from '../../domain/backupErrors';
 import { MEDIA_SUBDIRECTORIES } from '../../domain/backupFormat';
 import type { AppServices } from '../../services/appServices';
 import type { FileStore } from '../../services/fileStore';
-import {
-  assertSpaceFor,
-  listMediaByteCounts,
-  throwExtractionError,
-} from './backupFiles';
+import { assertSpaceFor } from '../freeStorage';
+import { listMediaByteCounts, throwExtractionError } from './backupFiles';
 import type { InspectedBackup } from './inspectBackup';
 
 export type ProgressListener = (fraction: number) => void;

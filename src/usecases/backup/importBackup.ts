@@ -12,8 +12,7 @@ import { replaceRecordSet } from '../../repositories/recordSet';
 import type { AppRuntime } from '../../runtime';
 import { attemptDrain } from '../media/drainPendingDeletions';
 import { resolveMediaPath } from '../media/mediaDirectory';
-import { discardTemporaryFile } from '../photos/storePhoto';
-import { getRecoveryDirectory } from '../temporaryDirectories';
+import { discardTemporaryPath, getRecoveryDirectory } from '../temporaryFiles';
 import { waitForPendingWork } from '../waitForPendingWork';
 import { discardArchive } from './backupFiles';
 import { replaceDamagedDatabase } from './damagedDatabase';
@@ -28,7 +27,7 @@ async function forgetReplacedRecords(runtime: AppRuntime): Promise<void> {
   runtime.photoQueue.state.setState({ photos: [] });
   runtime.importCount.setState(count => count + 1);
   for (const { sourcePath } of photos) {
-    await discardTemporaryFile(runtime, sourcePath);
+    await discardTemporaryPath(runtime.services.fileStore, sourcePath);
   }
 }
 
@@ -114,7 +113,7 @@ export function importOverDamagedDatabase(
         ),
       );
     } finally {
-      await discardTemporaryFile(runtime, stagingDirectory);
+      await discardTemporaryPath(fileStore, stagingDirectory);
     }
   });
 }

@@ -10,11 +10,11 @@ import {
 } from '../../domain/backupFormat';
 import type { AppServices } from '../../services/appServices';
 import type { ArchiveEntry } from '../../services/archiver';
+import { assertSpaceFor } from '../freeStorage';
 import { getParentDirectory } from '../media/mediaDirectory';
 import type { StorageContext } from '../storageContext';
-import { createTemporaryDirectory } from '../temporaryDirectories';
+import { createTemporaryDirectory } from '../temporaryFiles';
 import {
-  assertSpaceFor,
   discardArchive,
   sumByteCounts,
   throwExtractionError,

@@ -1,9 +1,9 @@
 import type { PhoneSummary } from '../../domain/backupFormat';
 import { NewerDatabaseError, StorageFullError } from '../../domain/errors';
+import { isDatabaseIntact } from '../../repositories/integrity';
 import {
   countStoredRecords,
   countVisitsChangedAfter,
-  isDatabaseIntact,
 } from '../../repositories/recordCounts';
 import type { AppRuntime } from '../../runtime';
 import { waitForPendingWork } from '../waitForPendingWork';

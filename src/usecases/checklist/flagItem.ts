@@ -10,7 +10,7 @@ import { listOpenIssues } from '../../repositories/issues';
 import { getVisit } from '../../repositories/visits';
 import type { StorageContext } from '../storageContext';
 import { editVisit } from '../visits/editVisit';
-import type { ItemKey } from './checklistItems';
+import type { ItemKey } from './editItem';
 
 function getEntry(entries: readonly ChecklistEntry[], itemId: string) {
   const entry = entries.find(({ id }) => id === itemId);

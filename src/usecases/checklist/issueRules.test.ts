@@ -9,10 +9,10 @@ import {
 import { canUnflag, getIssueRemovalEffects } from '../../domain/issues';
 import { listChecklistEntries } from '../../repositories/checklistItems';
 import { listOpenIssues } from '../../repositories/issues';
-import { removeChecklistItem } from '../checklistEdit/editChecklist';
 import { createVisit } from '../visits/createVisit';
 import { deleteVisit } from '../visits/deleteVisit';
-import { appendItem, setItemDone, setItemNote } from './checklistItems';
+import { appendItem, removeChecklistItem } from './editChecklist';
+import { setItemDone, setItemNote } from './editItem';
 import { flagItem, unflagItem } from './flagItem';
 
 const TYPE_LABELS = ['Valves', 'valves', 'Pumps'];

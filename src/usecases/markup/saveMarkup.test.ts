@@ -10,7 +10,7 @@ import {
   seedRecords,
 } from '../../../test/support/records';
 import { StorageFullError } from '../../domain/errors';
-import { deletePhoto } from './deletePhoto';
+import { deletePhoto } from '../photos/deletePhoto';
 import { saveMarkup } from './saveMarkup';
 
 const project = buildProject();

@@ -6,7 +6,7 @@ import {
   deletePendingDeletions,
   insertPendingDeletions,
 } from '../../repositories/pendingDeletions';
-import type { FileStore } from '../../services/fileStore';
+import { assertFreeStorage } from '../freeStorage';
 import type { StorageContext } from '../storageContext';
 import { attemptDrain } from './drainPendingDeletions';
 import {
@@ -15,9 +15,6 @@ import {
   resolveMediaPath,
 } from './mediaDirectory';
 
-/** Leaves room for the database's own writes; free space is only an estimate. */
-const RESERVED_BYTE_COUNT = 20_000_000;
-
 const FILE_EXTENSIONS = { photos: 'jpg', signatures: 'png' } as const;
 
 export interface NewMediaFile {
@@ -25,23 +22,6 @@ export interface NewMediaFile {
   writeFile(absolutePath: string): Promise<void>;
   /** Stores `mediaPath` in a row. Returns the media paths that no row refers to any more. */
   writeRows(transaction: SqlExecutor, mediaPath: string): Promise<string[]>;
-}
-
-/** The bytes that must be freed before `byteCount` more can be written; 0 when they fit. */
-export async function getStorageShortfall(
-  fileStore: FileStore,
-  byteCount: number,
-): Promise<number> {
-  const freeByteCount = await fileStore.getFreeByteCount();
-  return Math.max(0, byteCount + RESERVED_BYTE_COUNT - freeByteCount);
-}
-
-/** Call it before resizing too: the iOS resizer can crash when its write fails. */
-export async function assertFreeStorage(fileStore: FileStore): Promise<void> {
-  const shortfall = await getStorageShortfall(fileStore, 0);
-  if (shortfall > 0) {
-    throw new StorageFullError(`free space is ${shortfall} bytes short`);
-  }
 }
 
 function listForDeletion(

@@ -1,10 +1,10 @@
+import { assertFreeStorage } from '../freeStorage';
 import type { StorageContext } from '../storageContext';
 import {
   getParentDirectory,
   resolveMediaPath,
   resolveThumbnailPath,
 } from './mediaDirectory';
-import { assertFreeStorage } from './mediaFiles';
 
 /** Fills a third of a phone's width at 3x density. */
 const THUMBNAIL_OPTIONS = { maxSidePx: 480, quality: 70 };

@@ -9,8 +9,8 @@ import {
   updatePendingPhoto,
 } from '../../repositories/pendingPhotos';
 import type { AppRuntime } from '../../runtime';
-import { assertFreeStorage } from '../media/mediaFiles';
-import { discardTemporaryFile } from './storePhoto';
+import { assertFreeStorage } from '../freeStorage';
+import { discardTemporaryPath } from '../temporaryFiles';
 
 export type AddPhotosResult =
   /** `skippedCount` photos were left out because the visit reached its limit. */
@@ -94,7 +94,7 @@ export async function pickPhotos(
 
   const skippedPaths = result.paths.slice(maxCount);
   for (const path of skippedPaths) {
-    await discardTemporaryFile(runtime, path);
+    await discardTemporaryPath(runtime.services.fileStore, path);
   }
   return {
     status: 'queued',

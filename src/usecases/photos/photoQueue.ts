@@ -5,7 +5,8 @@ import { RecordNotFoundError, StorageFullError } from '../../domain/errors';
 import type { PickedPhoto, QueuedPhoto } from '../../domain/pendingPhoto';
 import { deletePendingPhoto } from '../../repositories/pendingPhotos';
 import type { StorageContext } from '../storageContext';
-import { discardTemporaryFile, storePhoto } from './storePhoto';
+import { discardTemporaryPath } from '../temporaryFiles';
+import { storePhoto } from './storePhoto';
 
 type SaveListener = () => Promise<void>;
 
@@ -68,7 +69,7 @@ export function createPhotoQueue(context: StorageContext): PhotoQueue {
         failPhoto(photoId, error);
         return;
       }
-      await discardTemporaryFile(context, photo.sourcePath);
+      await discardTemporaryPath(context.services.fileStore, photo.sourcePath);
     }
     await Promise.all([...listeners].map(listener => listener()));
     dropPhoto(photoId);
@@ -93,7 +94,7 @@ export function createPhotoQueue(context: StorageContext): PhotoQueue {
     async remove({ id, sourcePath }) {
       await deletePendingPhoto(context.database, id);
       dropPhoto(id);
-      await discardTemporaryFile(context, sourcePath);
+      await discardTemporaryPath(context.services.fileStore, sourcePath);
     },
     waitUntilIdle: () => workerLock.runExclusive(() => undefined),
     subscribeToSave(listener) {

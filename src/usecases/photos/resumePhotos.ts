@@ -7,7 +7,7 @@ import {
 } from '../../repositories/pendingPhotos';
 import type { AppRuntime } from '../../runtime';
 import type { DirectoryEntry } from '../../services/fileStore';
-import { discardTemporaryFile } from './storePhoto';
+import { discardTemporaryPath } from '../temporaryFiles';
 
 /** The camera was open for this visit when the app was closed. */
 export interface InterruptedCapture {
@@ -64,7 +64,7 @@ async function enqueueLeftoverPhotos(
 
   photoQueue.enqueue(pickedPhotos);
   for (const file of unclaimedFiles) {
-    await discardTemporaryFile(runtime, file.path);
+    await discardTemporaryPath(services.fileStore, file.path);
   }
   return interruptedCapture;
 }

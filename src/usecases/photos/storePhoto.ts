@@ -1,8 +1,4 @@
-import {
-  RecordNotFoundError,
-  StorageFullError,
-  UnreadablePhotoError,
-} from '../../domain/errors';
+import { RecordNotFoundError } from '../../domain/errors';
 import type { PickedPhoto } from '../../domain/pendingPhoto';
 import {
   deletePendingPhoto,
@@ -10,37 +6,12 @@ import {
 } from '../../repositories/pendingPhotos';
 import { insertPhotos } from '../../repositories/photos';
 import { getVisit, markVisitEdited } from '../../repositories/visits';
-import type { ResizedImage } from '../../services/imageResizer';
-import { addMediaFile, assertFreeStorage } from '../media/mediaFiles';
+import { addMediaFile } from '../media/mediaFiles';
+import { resizePhoto } from '../media/resizePhoto';
 import type { StorageContext } from '../storageContext';
+import { discardTemporaryPath } from '../temporaryFiles';
 
 export const STORED_PHOTO_OPTIONS = { maxSidePx: 2048, quality: 80 };
-
-async function resizeSource(
-  { services, resizeLock }: StorageContext,
-  sourcePath: string,
-): Promise<ResizedImage> {
-  await assertFreeStorage(services.fileStore);
-  try {
-    return await resizeLock.runExclusive(() =>
-      services.imageResizer.resizeImage(sourcePath, STORED_PHOTO_OPTIONS),
-    );
-  } catch (error) {
-    throw error instanceof StorageFullError
-      ? error
-      : new UnreadablePhotoError(`${sourcePath} could not be resized`, {
-          cause: error,
-        });
-  }
-}
-
-/** For files in the cache, which the system also clears: a failure to delete one is harmless. */
-export async function discardTemporaryFile(
-  { services }: StorageContext,
-  path: string,
-): Promise<void> {
-  await services.fileStore.deletePath(path).catch(() => undefined);
-}
 
 /**
  * Turns a pending photo into a stored one. The source file outlives every
@@ -52,12 +23,16 @@ export async function storePhoto(
   { id, sourcePath, createdAt }: PickedPhoto,
   editedAt: Date,
 ): Promise<void> {
-  const { path, width, height } = await resizeSource(context, sourcePath);
+  const { fileStore } = context.services;
+  const { path, width, height } = await resizePhoto(
+    context,
+    sourcePath,
+    STORED_PHOTO_OPTIONS,
+  );
   try {
     await addMediaFile(context, {
       kind: 'photos',
-      writeFile: targetPath =>
-        context.services.fileStore.moveFile(path, targetPath),
+      writeFile: targetPath => fileStore.moveFile(path, targetPath),
       async writeRows(transaction, originalPath) {
         // The visit or the checklist item may have been deleted while the photo waited.
         const pendingPhoto = await findPendingPhoto(transaction, id);
@@ -87,7 +62,7 @@ export async function storePhoto(
       },
     });
   } finally {
-    await discardTemporaryFile(context, path);
+    await discardTemporaryPath(fileStore, path);
   }
-  await discardTemporaryFile(context, sourcePath);
+  await discardTemporaryPath(fileStore, sourcePath);
 }

@@ -13,8 +13,8 @@ import {
   UnsavedPhotosError,
   UnsavedTextError,
 } from '../../domain/report';
+import { cleanUpAtLaunch } from '../launch/cleanUpAtLaunch';
 import { pickPhotos } from '../photos/addPhotos';
-import { cleanUpAtLaunch } from '../cleanUpAtLaunch';
 import { createReport } from './createReport';
 
 const buildThreePhotos = visit => ({

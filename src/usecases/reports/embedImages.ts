@@ -1,9 +1,9 @@
-import { StorageFullError } from '../../domain/errors';
+import { UnreadablePhotoError } from '../../domain/errors';
 import { getDisplayPath } from '../../domain/visitRules';
 import { resizePng } from '../../drawing/resizePng';
 import type { ReportData } from '../../reports/reportData';
 import { getMediaDirectory } from '../media/mediaDirectory';
-import { assertFreeStorage } from '../media/mediaFiles';
+import { resizePhoto } from '../media/resizePhoto';
 import type { StorageContext } from '../storageContext';
 import type { ReportJob } from './reportJob';
 import { beginStep } from './reportJob';
@@ -25,19 +25,16 @@ type ImageEncoder = (
 ) => Promise<string | null>;
 
 const encodePhoto: ImageEncoder = async (context, path, maxSidePx) => {
-  const { fileStore, imageResizer } = context.services;
-  // Otherwise a full disk could pass for an unreadable image.
-  await assertFreeStorage(fileStore);
-  const image = await context.resizeLock
-    .runExclusive(() =>
-      imageResizer.resizeImage(path, { maxSidePx, quality: JPEG_QUALITY }),
-    )
-    .catch((error: unknown) => {
-      if (error instanceof StorageFullError) {
-        throw error;
+  const { fileStore } = context.services;
+  const options = { maxSidePx, quality: JPEG_QUALITY };
+  const image = await resizePhoto(context, path, options).catch(
+    (error: unknown) => {
+      if (error instanceof UnreadablePhotoError) {
+        return null;
       }
-      return null;
-    });
+      throw error;
+    },
+  );
   if (!image) {
     return null;
   }

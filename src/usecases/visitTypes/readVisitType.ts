@@ -1,9 +1,7 @@
 import type { VisitTypeDetail } from '../../domain/visitTypes';
+import { countVisitsOfType } from '../../repositories/visits';
 import { listVisitTypeItems } from '../../repositories/visitTypeItems';
-import {
-  countVisitsOfType,
-  findVisitType,
-} from '../../repositories/visitTypes';
+import { findVisitType } from '../../repositories/visitTypes';
 import type { StorageContext } from '../storageContext';
 
 /** Resolves to null when the type has been deleted. */

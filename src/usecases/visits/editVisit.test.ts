@@ -8,7 +8,7 @@ import {
 } from '../../../test/support/records';
 import { VisitLimitError } from '../../domain/errors';
 import { VISIT_LIMITS } from '../../domain/limits';
-import { appendItem } from '../checklist/checklistItems';
+import { appendItem } from '../checklist/editChecklist';
 import { createVisit } from './createVisit';
 import { deleteVisit } from './deleteVisit';
 import { changeVisitDate } from './editVisit';

@@ -1,7 +1,7 @@
-import { NewerDatabaseError } from '../domain/errors';
-import { getMediaDirectoryName } from '../repositories/mediaDirectory';
-import { assertFreeStorage } from './media/mediaFiles';
-import type { StorageContext } from './storageContext';
+import { NewerDatabaseError } from '../../domain/errors';
+import { getMediaDirectoryName } from '../../repositories/mediaDirectory';
+import { assertFreeStorage } from '../freeStorage';
+import type { StorageContext } from '../storageContext';
 
 /**
  * Resolves to the media directory's name. The SQLite library gives no cause for

@@ -1,7 +1,11 @@
-import type { AppRuntime } from '../runtime';
-import type { FileStore } from '../services/fileStore';
-import { discardTemporaryFile } from './photos/storePhoto';
-import { getRecoveryDirectory, getTemporaryRoot } from './temporaryDirectories';
+import type { AppRuntime } from '../../runtime';
+import type { FileStore } from '../../services/fileStore';
+import { attemptDrain } from '../media/drainPendingDeletions';
+import {
+  discardTemporaryPath,
+  getRecoveryDirectory,
+  getTemporaryRoot,
+} from '../temporaryFiles';
 
 /**
  * What the libraries write straight into the cache directory: resized images,
@@ -32,8 +36,16 @@ export function deleteLeftoverFiles(runtime: AppRuntime): Promise<void> {
   // The lock keeps this process's resized images out of the listing.
   runtime.leftoverDeletion ??= runtime.resizeLock.runExclusive(async () => {
     for (const path of await listLeftoverPaths(runtime.services.fileStore)) {
-      await discardTemporaryFile(runtime, path);
+      await discardTemporaryPath(runtime.services.fileStore, path);
     }
   });
   return runtime.leftoverDeletion;
+}
+
+/** Deletes what earlier runs left behind. After a failure, the next launch tries again. */
+export async function cleanUpAtLaunch(runtime: AppRuntime): Promise<void> {
+  await Promise.all([
+    deleteLeftoverFiles(runtime),
+    runtime.mediaLock.runExclusive(() => attemptDrain(runtime)),
+  ]);
 }

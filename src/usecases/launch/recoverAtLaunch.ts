@@ -1,7 +1,7 @@
-import type { AppRuntime } from '../runtime';
+import type { AppRuntime } from '../../runtime';
+import type { InterruptedCapture } from '../photos/resumePhotos';
+import { resumePhotos } from '../photos/resumePhotos';
 import { cleanUpAtLaunch } from './cleanUpAtLaunch';
-import type { InterruptedCapture } from './photos/resumePhotos';
-import { resumePhotos } from './photos/resumePhotos';
 
 /** Finishes the work of the previous process. Resolves to the capture whose visit should reopen. */
 export async function recoverAtLaunch(

@@ -1,39 +1,55 @@
+import { v4 as createUuid } from 'uuid';
+import type { SqlExecutor } from '../../database/executor';
 import type { ChecklistItem } from '../../domain/entities';
 import { RecordNotFoundError } from '../../domain/errors';
 import { insertAt, moveItem } from '../../domain/ordering';
 import { assertWithinVisitLimit } from '../../domain/visitRules';
 import {
   deleteChecklistItem,
-  findChecklistItem,
+  insertChecklistItems,
   listChecklistItems,
   updateItemOrder,
-} from '../../repositories/checklistItemEdits';
-import {
-  insertChecklistItems,
-  updateChecklistItem,
 } from '../../repositories/checklistItems';
 import { getVisit, markVisitEdited } from '../../repositories/visits';
-import type { ItemKey } from '../checklist/checklistItems';
 import type { StorageContext } from '../storageContext';
 import { editVisit } from '../visits/editVisit';
+import type { ItemKey } from './editItem';
 
 export interface RemovedItem {
   item: ChecklistItem;
   index: number;
 }
 
-/** Does nothing for a removed item, because autosave may write its draft after the removal. */
-export async function renameChecklistItem(
+/** `itemCount` is the visit's count before the insertion. */
+async function insertItem(
+  transaction: SqlExecutor,
+  item: ChecklistItem,
+  itemCount: number,
+) {
+  const { projectId } = await getVisit(transaction, item.visitId);
+  assertWithinVisitLimit('checklistItems', itemCount + 1);
+  await insertChecklistItems(transaction, [{ ...item, projectId }]);
+}
+
+export function appendItem(
   context: StorageContext,
-  { id, visitId }: ItemKey,
+  visitId: string,
   label: string,
 ) {
-  const item = await findChecklistItem(context.database, id);
-  if (item && item.label !== label) {
-    await editVisit(context, visitId, transaction =>
-      updateChecklistItem(transaction, id, { label }),
-    );
-  }
+  return editVisit(context, visitId, async transaction => {
+    const items = await listChecklistItems(transaction, visitId);
+    const item = {
+      id: createUuid(),
+      visitId,
+      label,
+      done: false,
+      doneAt: null,
+      sortOrder: (items.at(-1)?.sortOrder ?? -1) + 1,
+      issueId: null,
+      note: null,
+    };
+    await insertItem(transaction, item, items.length);
+  });
 }
 
 export function moveChecklistItem(
@@ -71,10 +87,8 @@ export function restoreChecklistItem(
 ) {
   const { visitId } = item;
   return editVisit(context, visitId, async transaction => {
-    const { projectId } = await getVisit(transaction, visitId);
     const items = await listChecklistItems(transaction, visitId);
-    assertWithinVisitLimit('checklistItems', items.length + 1);
-    await insertChecklistItems(transaction, [{ ...item, projectId }]);
+    await insertItem(transaction, item, items.length);
     await updateItemOrder(transaction, visitId, insertAt(items, index, item));
   });
 }

@@ -11,9 +11,9 @@ import { listChecklistEntries } from '../../repositories/checklistItems';
 import {
   moveChecklistItem,
   removeChecklistItem,
-  renameChecklistItem,
   restoreChecklistItem,
 } from './editChecklist';
+import { renameChecklistItem } from './editItem';
 
 const project = buildProject();
 const visit = buildVisit(project);

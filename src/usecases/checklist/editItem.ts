@@ -1,12 +1,8 @@
-import { v4 as createUuid } from 'uuid';
 import type { ChecklistItem } from '../../domain/entities';
-import { assertWithinVisitLimit } from '../../domain/visitRules';
 import {
-  insertChecklistItems,
-  listChecklistEntries,
+  findChecklistItem,
   updateChecklistItem,
 } from '../../repositories/checklistItems';
-import { getVisit } from '../../repositories/visits';
 import type { StorageContext } from '../storageContext';
 import { editVisit } from '../visits/editVisit';
 
@@ -35,27 +31,16 @@ export function setItemNote(
   );
 }
 
-export function appendItem(
+/** Does nothing for a removed item, because autosave may write its draft after the removal. */
+export async function renameChecklistItem(
   context: StorageContext,
-  visitId: string,
+  { id, visitId }: ItemKey,
   label: string,
 ) {
-  return editVisit(context, visitId, async transaction => {
-    const { projectId } = await getVisit(transaction, visitId);
-    const entries = await listChecklistEntries(transaction, visitId);
-    assertWithinVisitLimit('checklistItems', entries.length + 1);
-    await insertChecklistItems(transaction, [
-      {
-        id: createUuid(),
-        visitId,
-        projectId,
-        label,
-        done: false,
-        doneAt: null,
-        sortOrder: (entries.at(-1)?.sortOrder ?? -1) + 1,
-        issueId: null,
-        note: null,
-      },
-    ]);
-  });
+  const item = await findChecklistItem(context.database, id);
+  if (item && item.label !== label) {
+    await editVisit(context, visitId, transaction =>
+      updateChecklistItem(transaction, id, { label }),
+    );
+  }
 }

@@ -1,6 +1,11 @@
 import { v4 as createUuid } from 'uuid';
+import { RecordNotFoundError } from '../../domain/errors';
 import type { PersonInput } from '../../domain/personInput';
-import { insertPeople } from '../../repositories/people';
+import {
+  findPerson,
+  insertPeople,
+  updatePerson,
+} from '../../repositories/people';
 import { insertProjectPeople } from '../../repositories/projectPeople';
 import type { StorageContext } from '../storageContext';
 
@@ -16,5 +21,20 @@ export function createPerson(
     if (projectId !== undefined) {
       await insertProjectPeople(transaction, [{ projectId, personId, role }]);
     }
+  });
+}
+
+/** Writes only `changes`, so a form that started from older values cannot undo another form's save. */
+export function editPerson(
+  { database }: StorageContext,
+  personId: string,
+  changes: Partial<PersonInput>,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const person = await findPerson(transaction, personId);
+    if (!person) {
+      throw new RecordNotFoundError('Person', personId);
+    }
+    await updatePerson(transaction, { ...person, ...changes });
   });
 }

@@ -1,7 +1,9 @@
 import type { EditableEntry } from '../../domain/checklistEdit';
 import type { Visit } from '../../domain/entities';
-import { countPhotosByItem } from '../../repositories/checklistItemEdits';
-import { listChecklistEntries } from '../../repositories/checklistItems';
+import {
+  countPhotosByItem,
+  listChecklistEntries,
+} from '../../repositories/checklistItems';
 import { findVisit } from '../../repositories/visits';
 import type { StorageContext } from '../storageContext';
 

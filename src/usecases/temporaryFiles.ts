@@ -18,3 +18,11 @@ export async function createTemporaryDirectory(
 export function getRecoveryDirectory(fileStore: FileStore): string {
   return `${fileStore.documentDirectory}/recovery`;
 }
+
+/** Deletes a temporary file or directory. A failure is ignored, because the next launch deletes what is left. */
+export async function discardTemporaryPath(
+  fileStore: FileStore,
+  path: string,
+): Promise<void> {
+  await fileStore.deletePath(path).catch(() => undefined);
+}
