@@ -37,10 +37,26 @@ const RECORD_TABLE_NAMES = [
   'projects',
 ];
 
+/** Parsing a whole table at once would block the UI for seconds. */
+const READ_BATCH_SIZE = 1_000;
+
 /** Rows come in insertion order, which breaks ties in lists. Call it inside a transaction. */
 export async function readRecordSet(executor: SqlExecutor): Promise<RecordSet> {
-  const readTable = <Row>(tableName: string, schema: z.ZodType<Row>) =>
-    selectRows(executor, schema, `SELECT * FROM ${tableName} ORDER BY rowid`);
+  async function readTable<Row>(tableName: string, schema: z.ZodType<Row>) {
+    const rows: Row[] = [];
+    let batch: Row[];
+    do {
+      batch = await selectRows(
+        executor,
+        schema,
+        `SELECT * FROM ${tableName} ORDER BY rowid LIMIT ? OFFSET ?`,
+        [READ_BATCH_SIZE, rows.length],
+      );
+      rows.push(...batch);
+    } while (batch.length === READ_BATCH_SIZE);
+    return rows;
+  }
+
   return {
     projects: await readTable('projects', projectSchema),
     visitTypes: await readTable('visit_types', visitTypeRowSchema),

@@ -32,15 +32,15 @@ function toSqlValue(value: FieldValues[string]): SqlValue {
 
 function parseRows<Row>(schema: z.ZodType<Row>, rows: SqlRow[]): Row[] {
   const names = Object.keys(rows[0] ?? {}).map(
-    columnName => [columnName, toFieldName(columnName)] as const,
+    columnName => ({ columnName, fieldName: toFieldName(columnName) }),
   );
-  return rows.map(row =>
-    schema.parse(
-      Object.fromEntries(
-        names.map(([columnName, fieldName]) => [fieldName, row[columnName]]),
-      ),
-    ),
-  );
+  return rows.map(row => {
+    const fields: FieldValues = {};
+    for (const { columnName, fieldName } of names) {
+      fields[fieldName] = row[columnName];
+    }
+    return schema.parse(fields);
+  });
 }
 
 /** "?, ?, ?" for `count` 3. */
