@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useStore } from 'zustand';
 import { useVisitEdits } from './useVisitEdits';
 import type { Visit } from '../domain/entities';
@@ -26,7 +27,10 @@ export function useVisitNotes({ id, notes }: Visit) {
   });
 }
 
-/** The time of the latest edit when it came after a signature, otherwise null. */
+/**
+ * The time of the latest edit when it came after a signature, otherwise null.
+ * It has no seconds, so that only an edit that changes the shown time renders.
+ */
 export function useEditTimeAfterSignature({
   updatedAt,
   firstSignedAt,
@@ -35,7 +39,7 @@ export function useEditTimeAfterSignature({
     const latestEditAt =
       editedAt && editedAt > updatedAt ? editedAt : updatedAt;
     return isEditedAfterSignature(latestEditAt, firstSignedAt)
-      ? latestEditAt
+      ? startOfMinute(latestEditAt).toISOString()
       : null;
   });
 }
