@@ -55,9 +55,8 @@ export function ProjectTimeline({
         />
       );
     }
-    const isComplete =
-      !timeline.error && (timeline.data?.length ?? 0) >= visitCount;
-    return isComplete ? null : (
+    // Later pages load before they scroll into view, so a skeleton for them would only animate unseen.
+    return timeline.data && !timeline.error ? null : (
       <QueryFallback
         compact
         query={timeline}
