@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useCallback, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
 import type { SortableGridRenderItem } from 'react-native-sortables';
@@ -14,6 +14,7 @@ import { IconButton } from '../ui/IconButton';
 import type { TextFieldProps } from '../ui/TextField';
 import { TextField } from '../ui/TextField';
 import { SortableRow } from './SortableRow';
+import { useIncrementalItems } from './useIncrementalItems';
 
 export interface EditableItem {
   id: string;
@@ -55,20 +56,49 @@ export function ChecklistEditor<Item extends EditableItem>({
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const isAdding = useRef(false);
   const itemCount = items.length;
+  const mountedItems = useIncrementalItems(items);
+
+  // Rows get no index, so that adding, moving or removing one does not render the others.
+  const latestItems = useRef(items);
+  useLayoutEffect(() => {
+    latestItems.current = items;
+  }, [items]);
+  const findIndex = useCallback(
+    (item: Item) => latestItems.current.findIndex(({ id }) => id === item.id),
+    [],
+  );
+
+  const moveItemBy = useCallback(
+    (item: Item, offset: number) => {
+      const toIndex = findIndex(item) + offset;
+      onMove(item.id, toIndex);
+      AccessibilityInfo.announceForAccessibility(
+        t('visitTypes.items.moved', {
+          position: toIndex + 1,
+          itemCount: latestItems.current.length,
+        }),
+      );
+    },
+    [findIndex, onMove, t],
+  );
+
+  const removeItem = useCallback(
+    (item: Item) => onRemove(item, findIndex(item)),
+    [findIndex, onRemove],
+  );
 
   const renderItem = useCallback<SortableGridRenderItem<Item>>(
     ({ item, index }) => (
       <SortableRow
-        label={item.label}
-        index={index}
-        itemCount={itemCount}
-        onMove={toIndex => onMove(item.id, toIndex)}
-        onRemove={() => onRemove(item, index)}
-      >
-        {renderLabel(item)}
-      </SortableRow>
+        item={item}
+        isFirst={index === 0}
+        isLast={index === itemCount - 1}
+        renderLabel={renderLabel}
+        onMoveBy={moveItemBy}
+        onRemove={removeItem}
+      />
     ),
-    [itemCount, onMove, onRemove, renderLabel],
+    [itemCount, moveItemBy, removeItem, renderLabel],
   );
 
   function addItem() {
@@ -98,7 +128,7 @@ export function ChecklistEditor<Item extends EditableItem>({
         {itemCount > 0 && (
           <Sortable.Grid
             customHandle
-            data={items}
+            data={mountedItems}
             renderItem={renderItem}
             rowGap={spacing.sm}
             scrollableRef={scrollRef}

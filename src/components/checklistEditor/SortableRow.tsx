@@ -1,49 +1,44 @@
 import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent } from 'react-native';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { layout } from '../../theme/layout';
 import { spacing, targetSizes } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
-import type { PressHandler } from '../ui/Touchable';
 
-interface SortableRowProps {
-  label: string;
-  index: number;
-  itemCount: number;
-  onMove: (toIndex: number) => void;
-  onRemove: PressHandler;
-  children: ReactNode;
+interface SortableRowProps<Item> {
+  item: Item;
+  isFirst: boolean;
+  isLast: boolean;
+  renderLabel: (item: Item) => ReactNode;
+  /** For a screen reader's actions. `offset` is -1 or 1. */
+  onMoveBy: (item: Item, offset: number) => void;
+  onRemove: (item: Item) => unknown;
 }
 
-export function SortableRow({
-  label,
-  index,
-  itemCount,
-  onMove,
+function Row<Item extends { label: string }>({
+  item,
+  isFirst,
+  isLast,
+  renderLabel,
+  onMoveBy,
   onRemove,
-  children,
-}: SortableRowProps) {
+}: SortableRowProps<Item>) {
   const { t } = useTranslation();
+  const { label } = item;
   const moves = [
-    { name: 'moveUp', label: t('visitTypes.items.moveUp'), toIndex: index - 1 },
-    {
-      name: 'moveDown',
-      label: t('visitTypes.items.moveDown'),
-      toIndex: index + 1,
-    },
-  ].filter(({ toIndex }) => toIndex >= 0 && toIndex < itemCount);
+    { name: 'moveUp', label: t('visitTypes.items.moveUp'), offset: -1 },
+    { name: 'moveDown', label: t('visitTypes.items.moveDown'), offset: 1 },
+  ].filter(({ offset }) => (offset < 0 ? !isFirst : !isLast));
 
   function runMove({ nativeEvent }: AccessibilityActionEvent) {
     const move = moves.find(({ name }) => name === nativeEvent.actionName);
     if (move) {
-      onMove(move.toIndex);
-      AccessibilityInfo.announceForAccessibility(
-        t('visitTypes.items.moved', { position: move.toIndex + 1, itemCount }),
-      );
+      onMoveBy(item, move.offset);
     }
   }
 
@@ -61,16 +56,19 @@ export function SortableRow({
           <Icon name="reorder-two" size="lg" tone="muted" />
         </View>
       </Sortable.Handle>
-      <View style={layout.fill}>{children}</View>
+      <View style={layout.fill}>{renderLabel(item)}</View>
       <IconButton
         icon="remove-circle-outline"
         tone="danger"
         label={t('visitTypes.items.remove', { label })}
-        onPress={onRemove}
+        onPress={() => onRemove(item)}
       />
     </Card>
   );
 }
+
+// The type of memo() drops the type parameter.
+export const SortableRow = memo(Row) as typeof Row;
 
 const styles = StyleSheet.create({
   row: {
