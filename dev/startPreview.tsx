@@ -1,6 +1,6 @@
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
-import { StyleSheet, View } from 'react-native';
+import { InteractionManager, StyleSheet, View } from 'react-native';
 import { App } from '../src/App';
 import { getDirection, resolveLanguage } from '../src/i18n/language';
 import type { AppRuntime } from '../src/runtime';
@@ -16,7 +16,12 @@ declare module 'react-native' {
   }
 }
 
+const INTERACTION_DEADLINE_MS = 50;
+
 export async function startPreview(): Promise<void> {
+  // Without a deadline, react-native-web mounts a list's further rows in an idle
+  // callback, which headless Chromium can withhold. A phone uses a timer.
+  InteractionManager.setDeadline(INTERACTION_DEADLINE_MS);
   const parameters = parseParameters(window.location.search);
   const language = resolveLanguage(getLanguageTag(parameters));
   const direction = getDirection(language);
