@@ -31,9 +31,10 @@ function toSqlValue(value: FieldValues[string]): SqlValue {
 }
 
 function parseRows<Row>(schema: z.ZodType<Row>, rows: SqlRow[]): Row[] {
-  const names = Object.keys(rows[0] ?? {}).map(
-    columnName => ({ columnName, fieldName: toFieldName(columnName) }),
-  );
+  const names = Object.keys(rows[0] ?? {}).map(columnName => ({
+    columnName,
+    fieldName: toFieldName(columnName),
+  }));
   return rows.map(row => {
     const fields: FieldValues = {};
     for (const { columnName, fieldName } of names) {
