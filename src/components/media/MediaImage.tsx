@@ -42,6 +42,7 @@ export function MediaImage({
         <Image
           source={{ uri: media.uri }}
           resizeMode={size === 'thumbnail' ? 'cover' : 'contain'}
+          accessible={Boolean(label)}
           aria-label={label}
           aria-hidden={!label}
           accessibilityIgnoresInvertColors

@@ -66,8 +66,13 @@ export function Banner({
       </Touchable>
     );
   }
+  // View flattening would move the text out of the live region.
   return (
-    <View aria-live={announce ? 'polite' : undefined} style={bannerStyle}>
+    <View
+      collapsable={false}
+      aria-live={announce ? 'polite' : undefined}
+      style={bannerStyle}
+    >
       {message}
       {action && <Button variant="link" {...action} />}
     </View>

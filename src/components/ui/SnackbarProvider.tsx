@@ -76,7 +76,8 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
           offset={{ opened: insets.bottom }}
           style={[styles.host, { bottom }]}
         >
-          <View role="status" aria-live="polite">
+          {/* View flattening would remove the live region, which draws nothing. */}
+          <View collapsable={false} role="status" aria-live="polite">
             {current && (
               <Snackbar
                 key={current.id}
