@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import type { ProjectFilter } from '../../domain/summaries';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -23,7 +24,22 @@ export function NoMatchingProjects({
     />
   );
 
-  if (filter === 'stale' && !isSearching) {
+  if (isSearching) {
+    // Compact, so that it stays above the keyboard.
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <EmptyState
+          compact
+          icon="search-outline"
+          title={t('projects.list.noResults')}
+          message={t('projects.list.noResultsMessage')}
+        >
+          {showAllButton}
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+  if (filter === 'stale') {
     return (
       <EmptyState
         icon="checkmark-circle-outline"
@@ -39,11 +55,7 @@ export function NoMatchingProjects({
     <EmptyState
       icon="search-outline"
       title={t('projects.list.noResults')}
-      message={t(
-        isSearching
-          ? 'projects.list.noResultsMessage'
-          : 'projects.list.noneWithStatus',
-      )}
+      message={t('projects.list.noneWithStatus')}
     >
       {showAllButton}
     </EmptyState>
