@@ -84,6 +84,18 @@ test('a tap leaves the open screen for the filtered list', async () => {
   expect(await projects.findStaleChip()).toBeOnTheScreen();
 });
 
+test('a tap leaves a form with unsaved changes open', async () => {
+  const device = await createDeviceAt(FIFTEEN_DAYS_LATER);
+  const projects = await launchApp(device, ProjectsPage);
+  const form = await projects.startNewProject();
+  await form.fillFields({ name: 'Culvert' });
+
+  await act(async () => device.services.notifier.pressNotification());
+
+  expect(await form.findFormField('name')).toHaveDisplayValue('Culvert');
+  expect(form.queryText(form.t('common.discard.title'))).toBeNull();
+});
+
 test('permission is requested after the first project is saved, and only then', async () => {
   const device = createDevice();
   device.services.notifier.promptAnswer = 'denied';

@@ -1,5 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import {
+  useNavigation,
+  usePreventRemoveContext,
+} from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '../context/RuntimeContext';
 import { runStaleCheck } from '../usecases/reminders/runStaleCheck';
@@ -8,6 +11,7 @@ import { runStaleCheck } from '../usecases/reminders/runStaleCheck';
 export function useStaleReminders(): void {
   const runtime = useRuntime();
   const navigation = useNavigation();
+  const { preventedRoutes } = usePreventRemoveContext();
 
   useEffect(() => {
     // After a failure the banner still shows, and the next check tries again.
@@ -21,15 +25,20 @@ export function useStaleReminders(): void {
     return () => subscription.remove();
   }, [runtime]);
 
+  // A screen with unsaved changes stays. Its discard dialog could open over another
+  // modal, which iOS refuses, leaving an invisible view that blocks every touch.
+  const openStaleProjects = useEffectEvent(() => {
+    if (Object.keys(preventedRoutes).length === 0) {
+      navigation.navigate(
+        'Tabs',
+        { screen: 'Projects', params: { filter: 'stale' } },
+        { pop: true },
+      );
+    }
+  });
+
   useEffect(
-    () =>
-      runtime.services.notifier.subscribeToPress(() =>
-        navigation.navigate(
-          'Tabs',
-          { screen: 'Projects', params: { filter: 'stale' } },
-          { pop: true },
-        ),
-      ),
-    [runtime, navigation],
+    () => runtime.services.notifier.subscribeToPress(() => openStaleProjects()),
+    [runtime],
   );
 }
