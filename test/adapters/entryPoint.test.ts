@@ -19,6 +19,10 @@ async function startWithStaleProject(platform) {
   return phone;
 }
 
+async function readStoredImage(phone, mediaPath) {
+  return readImageMetadata(await locateMediaFile(phone, mediaPath));
+}
+
 describe.each(PLATFORMS)('index.js on %s', platform => {
   test("registers the app, which appears in the device's language", async () => {
     const phone = startEntryPoint(platform, { languageTag: 'ar-SA' });
@@ -30,21 +34,40 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
     ).toBeOnTheScreen();
   });
 
-  test('lets a new user create a project and start a visit', async () => {
+  test('lets a new user record a visit with a tick, a photo and a signature', async () => {
     const phone = startEntryPoint(platform);
     const { NewVisitPage } = require('../pages/NewVisitPage');
+    const { SignaturePage } = require('../pages/SignaturePage');
+    const { VisitPage } = require('../pages/VisitPage');
     const projectsPage = await phone.mountApp();
-
     const projectPage = await projectsPage.createProject({
       name: 'Pump Station 3',
     });
     const newVisitPage = await projectPage.openNewVisit(NewVisitPage);
-    await newVisitPage.startVisit('Inspection');
+    const visitPage = await newVisitPage.startVisit('Inspection', VisitPage);
+    const [{ label }] = visitPage.listItems();
 
-    expect(await readRecords(phone)).toMatchObject({
+    await visitPage.toggleItem(label);
+    await visitPage.takePhoto();
+    const signaturePage = await visitPage.addAttendee(SignaturePage);
+    await signaturePage.signAs('Noura Salem', VisitPage);
+
+    const records = await readRecords(phone);
+    const { lat, lng } = phone.device.locationSource.position;
+    expect(records).toMatchObject({
       projects: [{ name: 'Pump Station 3' }],
       visits: [{ number: 1, visitTypeName: 'Inspection' }],
+      attendances: [{ name: 'Noura Salem', lat, lng }],
     });
+    expect(records.checklistItems.filter(item => item.done)).toMatchObject([
+      { label },
+    ]);
+    expect(
+      await readStoredImage(phone, records.photos[0].originalPath),
+    ).toMatchObject({ format: 'jpeg' });
+    expect(
+      await readStoredImage(phone, records.attendances[0].signaturePath),
+    ).toMatchObject({ format: 'png' });
   });
 
   test('schedules a periodic task that notifies about a stale project', async () => {
@@ -83,11 +106,10 @@ describe.each(PLATFORMS)('index.js on %s', platform => {
 
     const { photos } = await readRecords(phone);
     expect(photos).toMatchObject([{ visitId }]);
-    expect(
-      await readImageMetadata(
-        await locateMediaFile(phone, photos[0].originalPath),
-      ),
-    ).toMatchObject({ width: 300, height: 400 });
+    expect(await readStoredImage(phone, photos[0].originalPath)).toMatchObject({
+      width: 300,
+      height: 400,
+    });
   });
 });
 

@@ -14,6 +14,8 @@ export function startEntryPoint(platform, { languageTag } = {}) {
     languageTag,
     rootDirectory: createTemporaryDirectory(),
   });
+  // The app reads the real clock, and rejects a location fix with an older time.
+  phone.device.clock.getNow = () => new Date();
   const { AppRegistry } = require('react-native');
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   const createAppRuntime = jest.spyOn(
@@ -39,7 +41,10 @@ export function startEntryPoint(platform, { languageTag } = {}) {
     );
     unmountApp = testingLibrary.cleanupAsync;
     const { ProjectsPage } = require('../pages/ProjectsPage');
-    return new ProjectsPage({ runtime }).waitUntilShown();
+    return new ProjectsPage({
+      runtime,
+      services: phone.device,
+    }).waitUntilShown();
   }
 
   return { ...phone, runtime, mountApp };

@@ -15,11 +15,3 @@ require('./sortableWarnings');
 beforeEach(() => {
   global.IS_REACT_ACT_ENVIRONMENT = false;
 });
-
-// The query cache keeps image URIs for a minute; that timer must not keep Jest running.
-require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
-  clearInterval: timer => clearInterval(timer),
-});
