@@ -1,9 +1,6 @@
-/**
- * react-native-sortables passes dependency arrays that Reanimated ignores, and
- * Jest's views have no native tag to measure. Every other warning is still printed.
- */
+/** Jest's views have no native tag, which react-native-sortables needs. Every other warning is still printed. */
 const EXPECTED_WARNING_PATTERN =
-  /^\[Reanimated\] (Dependencies should only be used on the web|animatedRef is not initialized in useScrollOffset|measure\(\) cannot be used with Jest)/;
+  /^\[Reanimated\] (animatedRef is not initialized in useScrollOffset|measure\(\) cannot be used with Jest)/;
 
 const printWarning = console.warn;
 
