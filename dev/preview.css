@@ -34,7 +34,7 @@ textarea {
   outline: none;
 }
 
-/* A phone's multiline field starts one line high, not two. */
+/* A phone's multiline field is as high as its text. */
 textarea {
   field-sizing: content;
 }

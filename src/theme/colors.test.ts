@@ -58,6 +58,12 @@ describe.each([lightTheme, darkTheme])('$scheme theme', ({ colors, tones }) => {
     });
   });
 
+  test('fieldBorder has the contrast that WCAG AA asks of a control', () => {
+    expect(
+      getContrastRatio(colors.fieldBorder, colors.background),
+    ).toBeGreaterThanOrEqual(3);
+  });
+
   test.each(['primary', 'danger'])(
     'onFill passes WCAG AA on the %s fill',
     name => {

@@ -15,6 +15,8 @@ export interface Theme {
     surface: string;
     surfaceAlt: string;
     border: string;
+    /** The edge of an empty field must show in sunlight, so it has a 3:1 contrast. */
+    fieldBorder: string;
     text: string;
     textSecondary: string;
     textMuted: string;
@@ -45,6 +47,7 @@ export const lightTheme: Theme = {
     surface: '#F8FAFC',
     surfaceAlt: '#F1F5F9',
     border: '#E1E7EF',
+    fieldBorder: '#8794A7',
     text: '#1D283A',
     textSecondary: '#344256',
     textMuted: '#58667A',
@@ -67,6 +70,7 @@ export const darkTheme: Theme = {
     surface: '#171C26',
     surfaceAlt: '#2A2F3C',
     border: '#2F3541',
+    fieldBorder: '#5D6779',
     text: '#E7EBEF',
     textSecondary: '#CBD5E1',
     textMuted: '#95A1B2',

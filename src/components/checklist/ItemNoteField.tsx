@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing, typography } from '../../theme/tokens';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing, typography } from '../../theme/tokens';
 import { AppTextInput } from '../ui/AppTextInput';
 import { InlineError } from '../ui/InlineError';
 import type { NoteFieldProps } from '../visit/VisitNotesCard';
@@ -9,13 +10,13 @@ interface ItemNoteFieldProps extends NoteFieldProps {
   itemLabel: string;
 }
 
-/** It has no frame, so a written note reads as part of its row. */
 export function ItemNoteField({
   itemLabel,
   error,
   ...inputProps
 }: ItemNoteFieldProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View style={styles.field}>
       <AppTextInput
@@ -24,14 +25,22 @@ export function ItemNoteField({
         label={t('visits.issue.note', { label: itemLabel })}
         placeholder={t('visits.issue.notePlaceholder')}
         accessibilityHint={error}
-        style={typography.detail}
+        style={styles.input}
       />
       <InlineError message={error} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // The label's touch target is taller than its text, so the note moves up to sit under it.
-  field: { marginTop: -spacing.sm, marginBottom: spacing.xs },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: spacing.xs, marginBottom: spacing.sm },
+  input: {
+    ...typography.detail,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.sm,
+    backgroundColor: colors.background,
+  },
+}));

@@ -53,7 +53,7 @@ export function StaleDaysRow({ initialDays, onChange }: StaleDaysRowProps) {
             value={text}
             onChangeText={changeText}
             onBlur={endEdit}
-            style={{ width }}
+            style={[styles.field, { width }]}
           />
         }
       />
@@ -69,5 +69,6 @@ export function StaleDaysRow({ initialDays, onChange }: StaleDaysRowProps) {
 }
 
 const styles = StyleSheet.create({
+  field: { marginVertical: spacing.xs, marginEnd: spacing.xs },
   error: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 });

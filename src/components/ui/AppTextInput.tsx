@@ -1,5 +1,4 @@
 import type { Ref } from 'react';
-import { useState } from 'react';
 import type { TextInputProps, TextStyle } from 'react-native';
 import { TextInput } from 'react-native';
 import { detectDirection } from '../../i18n/bidi';
@@ -34,7 +33,6 @@ export function AppTextInput({
   const styles = useStyles();
   const { colors, tones, scheme } = useTheme();
   const interfaceDirection = useLanguage().direction;
-  const [contentHeight, setContentHeight] = useState(0);
   const { value, multiline } = inputProps;
 
   const textDirection: Direction = forceLtr
@@ -56,24 +54,11 @@ export function AppTextInput({
       cursorColor={tones.primary.fill}
       keyboardAppearance={scheme}
       scrollEnabled={multiline ? false : undefined}
-      onContentSizeChange={
-        multiline
-          ? event => setContentHeight(event.nativeEvent.contentSize.height)
-          : undefined
-      }
       {...inputProps}
       style={[
         styles.input,
         !hasParagraphs && lineStyle,
-        multiline && [
-          styles.multiline,
-          {
-            minHeight: Math.max(
-              hasParagraphs ? contentHeight : 0,
-              targetSizes.min,
-            ),
-          },
-        ],
+        multiline && styles.multiline,
         style,
       ]}
     />

@@ -53,6 +53,7 @@ export function TextField({
       <View
         style={[
           styles.frame,
+          inputProps.multiline && !hideLabel && styles.tall,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
         ]}
@@ -92,10 +93,11 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
     flexDirection: 'row',
     minHeight: targetSizes.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     borderRadius: radii.md,
     backgroundColor: colors.background,
   },
+  tall: { minHeight: 2 * targetSizes.field },
   focused: {
     borderColor: tones.primary.fill,
     outlineStyle: 'solid',
