@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { LinkedProject } from '../../domain/directory';
 import { joinDetails } from '../../i18n/bidi';
 import { layout } from '../../theme/layout';
-import { AppText } from '../ui/AppText';
+import { EmptySection } from '../ui/EmptySection';
 import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ExpandableGroup } from './ExpandableGroup';
@@ -25,9 +25,10 @@ export function PersonProjects({
         detail={projects.length || undefined}
       />
       {projects.length === 0 ? (
-        <AppText variant="detail" tone="muted">
-          {t('people.form.noProjects')}
-        </AppText>
+        <EmptySection
+          icon="briefcase-outline"
+          message={t('people.form.noProjects')}
+        />
       ) : (
         <ExpandableGroup
           items={projects}

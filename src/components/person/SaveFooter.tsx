@@ -18,6 +18,7 @@ export function SaveFooter({ label, mutation, onSave }: SaveFooterProps) {
   return (
     <Footer notice={<InlineError message={message} />}>
       <Button
+        icon="checkmark"
         label={label}
         busy={mutation.isPending || mutation.isSuccess}
         onPress={onSave}

@@ -4,8 +4,8 @@ import type { ReportProgress } from '../../domain/report';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
-import { InlineError } from '../ui/InlineError';
 import { ProgressBar } from '../ui/ProgressBar';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface ReportDialogProps {
   progress: ReportProgress | null;
@@ -27,6 +27,9 @@ export function ReportDialog({
   // Retry stays while it runs; otherwise a double tap would land on Cancel.
   const [hasRetried, setHasRetried] = useState(false);
 
+  // A screen reader notices a modal that opens, but not one whose content changes.
+  useAnnouncement(errorMessage);
+
   function startRetry() {
     setHasRetried(true);
     onRetry();
@@ -42,6 +45,7 @@ export function ReportDialog({
       visible={progress !== null || errorMessage !== null}
       animated={false}
       title={t(progress ? 'reports.progress.title' : 'reports.errors.title')}
+      message={errorMessage ?? undefined}
       onClose={onCancel}
       onClosed={handleClosed}
       actions={
@@ -62,7 +66,6 @@ export function ReportDialog({
       }
     >
       {progress && <ProgressStatus progress={progress} />}
-      <InlineError message={errorMessage} />
     </Dialog>
   );
 }

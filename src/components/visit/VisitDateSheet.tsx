@@ -62,6 +62,7 @@ export function VisitDateSheet({
         <>
           <InlineError message={isFuture ? t('visits.date.future') : error} />
           <Button
+            icon="checkmark"
             label={t('common.actions.save')}
             busy={busy}
             disabled={isFuture}

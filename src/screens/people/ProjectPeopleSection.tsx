@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ExpandableGroup } from '../../components/person/ExpandableGroup';
 import { LinkedPersonRow } from '../../components/person/LinkedPersonRow';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
+import { EmptySection } from '../../components/ui/EmptySection';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
@@ -34,13 +32,11 @@ export function ProjectPeopleSection({ projectId }: { projectId: string }) {
 
   function renderPeople(people: LinkedPerson[]) {
     return people.length === 0 ? (
-      <ListGroup>
-        <ListRow
-          leading={<IconCircle icon="people-outline" tone="neutral" />}
-          title={t('people.section.emptyTitle')}
-          subtitle={t('people.section.emptyMessage')}
-        />
-      </ListGroup>
+      <EmptySection
+        icon="people-outline"
+        title={t('people.section.emptyTitle')}
+        message={t('people.section.emptyMessage')}
+      />
     ) : (
       <ExpandableGroup
         items={people}

@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TimelineRow } from '../../components/project/TimelineRow';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { EmptySection } from '../../components/ui/EmptySection';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -47,8 +47,7 @@ export function ProjectTimeline({
   function renderListEnd() {
     if (visitCount === 0) {
       return (
-        <EmptyState
-          compact
+        <EmptySection
           icon="clipboard-outline"
           title={t('projects.noVisits')}
           message={t('projects.timeline.emptyMessage')}

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import { AttendeeRow } from '../../components/signature/AttendeeRow';
 import { SignatureDetails } from '../../components/signature/SignatureDetails';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { IconText } from '../../components/ui/IconText';
+import { EmptySection } from '../../components/ui/EmptySection';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -47,9 +46,7 @@ export function AttendeesSection({ visit }: { visit: Visit }) {
     }
     if (query.data.length === 0) {
       return (
-        <Card>
-          <IconText icon="people-outline">{t('signatures.empty')}</IconText>
-        </Card>
+        <EmptySection icon="people-outline" message={t('signatures.empty')} />
       );
     }
     return (

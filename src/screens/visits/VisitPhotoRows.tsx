@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoTile } from '../../components/media/PhotoTile';
 import { QueuedPhotoTile } from '../../components/media/QueuedPhotoTile';
 import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
+import { EmptySection } from '../../components/ui/EmptySection';
 import { IconButton } from '../../components/ui/IconButton';
-import { IconText } from '../../components/ui/IconText';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import type { QueuedPhoto } from '../../domain/pendingPhoto';
 import { useRetryPhotos } from '../../hooks/useVisitPhotos';
@@ -80,9 +79,10 @@ export const PhotosHeader = memo(function PhotosHeaderContent({
         detail={photoCount || undefined}
       />
       {photoCount === 0 && (
-        <Card>
-          <IconText icon="images-outline">{t('visits.photos.empty')}</IconText>
-        </Card>
+        <EmptySection
+          icon="images-outline"
+          message={t('visits.photos.empty')}
+        />
       )}
     </View>
   );
