@@ -36,6 +36,7 @@ export function PersonProjects({
             <ListRow
               key={id}
               icon="briefcase-outline"
+              numberOfLines={2}
               title={name}
               subtitle={joinDetails([role, t(`common.status.${status}`)])}
               onPress={() => onOpenProject(id)}

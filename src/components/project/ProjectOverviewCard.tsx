@@ -36,10 +36,13 @@ export function ProjectOverviewCard({
   const showsName = !clientName || name.length > HEADER_NAME_LENGTH;
 
   const names = (
-    <View style={layout.shrink}>
+    <View style={layout.fill}>
       {showsName && <UserText variant="subheading">{name}</UserText>}
       {clientName ? (
-        <UserText variant={showsName ? 'detail' : 'subheading'}>
+        <UserText
+          variant={showsName ? 'detail' : 'subheading'}
+          numberOfLines={2}
+        >
           {clientName}
         </UserText>
       ) : null}
@@ -66,9 +69,10 @@ export function ProjectOverviewCard({
 
   return (
     <Card style={styles.card}>
-      <WrappingRow start={names}>
+      <View style={styles.title}>
+        {names}
         <StatusBadge status={project.status} />
-      </WrappingRow>
+      </View>
       {description ? <ProjectDescription description={description} /> : null}
       <WrappingRow start={location}>
         <Button
@@ -85,6 +89,7 @@ export function ProjectOverviewCard({
 }
 
 const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   card: { gap: spacing.sm },
   // The address wraps within this share before it pushes the button to a second line.
   location: { flexGrow: 1, flexBasis: '58%' },

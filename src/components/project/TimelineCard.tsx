@@ -103,7 +103,11 @@ export function TimelineCard({ visit, now }: TimelineCardProps) {
   return (
     <Card style={styles.card}>
       <WrappingRow
-        start={<UserText variant="subheading">{visit.visitTypeName}</UserText>}
+        start={
+          <UserText variant="subheading" numberOfLines={2}>
+            {visit.visitTypeName}
+          </UserText>
+        }
       >
         <AppText variant="caption" tone="muted">
           {startText}

@@ -27,7 +27,7 @@ export function VisitReference({ projectName, visit }: VisitReferenceProps) {
       <UserText variant="caption" tone="muted" numberOfLines={1}>
         {projectName}
       </UserText>
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption" tone="muted" style={styles.details}>
         {`· ${details}`}
       </AppText>
     </View>
@@ -35,5 +35,6 @@ export function VisitReference({ projectName, visit }: VisitReferenceProps) {
 }
 
 const styles = StyleSheet.create({
+  details: { flexShrink: 0 },
   line: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -16,6 +16,7 @@ type BannerProps = {
   tone: Tone;
   icon: IconName;
   title: string;
+  /** Shortened on a pressable banner, which leads to the full text. */
   detail?: string | null;
   /** Speaks the banner when it appears: for the result of an action. */
   announce?: boolean;
@@ -50,7 +51,11 @@ export function Banner({
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="caption" tone="secondary">
+          <AppText
+            variant="caption"
+            tone="secondary"
+            numberOfLines={onPress ? 2 : undefined}
+          >
             {detail}
           </AppText>
         ) : null}

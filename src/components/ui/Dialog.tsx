@@ -40,7 +40,7 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" variant="heading" numberOfLines={4}>
               {title}
             </AppText>
             {message ? <AppText tone="secondary">{message}</AppText> : null}
@@ -71,17 +71,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: 400,
+    paddingBottom: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.sheet,
     backgroundColor: colors.background,
   },
-  body: { gap: spacing.md, padding: spacing.xl },
+  body: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: spacing.sm,
-    padding: spacing.xl,
-    paddingTop: 0,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
   },
 }));

@@ -114,7 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   footer: {
     gap: spacing.sm,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
 }));

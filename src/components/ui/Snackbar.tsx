@@ -10,16 +10,26 @@ import { useAnnouncement } from './useAnnouncement';
 
 export interface SnackbarContent {
   message: string;
+  /** Shortens a message that only quotes the user's text. */
+  messageLineCount?: number;
   action?: { label: string; onPress: () => void };
 }
 
-export function Snackbar({ message, action }: SnackbarContent) {
+export function Snackbar({
+  message,
+  messageLineCount,
+  action,
+}: SnackbarContent) {
   const rise = useAnimation('rise');
   useAnnouncement(message);
   return (
     <ThemeOverride value={darkTheme}>
       <Animated.View style={[styles.bar, rise]}>
-        <AppText variant="detail" style={styles.message}>
+        <AppText
+          variant="detail"
+          numberOfLines={messageLineCount}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && <Button variant="link" {...action} />}

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { spacing, typography } from '../../theme/tokens';
+import { useFontScale } from '../../theme/useFontScale';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { InlineError } from '../ui/InlineError';
 
@@ -15,6 +17,10 @@ export interface NoteFieldProps {
   onBlur: () => void;
 }
 
+const MAX_EXPANDED_LENGTH = 600;
+const COLLAPSED_LINE_COUNT = 6;
+
+/** Long notes start collapsed, so that they do not push the checklist out of reach. */
 export function VisitNotesCard({
   error,
   onBlur,
@@ -23,6 +29,11 @@ export function VisitNotesCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const [isCollapsed, setIsCollapsed] = useState(
+    inputProps.value.length > MAX_EXPANDED_LENGTH,
+  );
+  const maxHeight =
+    COLLAPSED_LINE_COUNT * typography.body.lineHeight * useFontScale();
   return (
     <View style={styles.field}>
       <Card
@@ -34,18 +45,31 @@ export function VisitNotesCard({
         <AppText variant="caption" weight="semibold" tone="muted">
           {t('visits.notes.label')}
         </AppText>
-        <AppTextInput
-          {...inputProps}
-          multiline
-          label={t('visits.notes.label')}
-          placeholder={t('visits.notes.placeholder')}
-          accessibilityHint={error}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur();
-          }}
-        />
+        <View style={isCollapsed && [styles.collapsed, { maxHeight }]}>
+          <AppTextInput
+            {...inputProps}
+            multiline
+            label={t('visits.notes.label')}
+            placeholder={t('visits.notes.placeholder')}
+            accessibilityHint={error}
+            onFocus={() => {
+              setIsFocused(true);
+              setIsCollapsed(false);
+            }}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur();
+            }}
+          />
+        </View>
+        {isCollapsed && (
+          <Button
+            variant="link"
+            label={t('projects.detail.showMore')}
+            onPress={() => setIsCollapsed(false)}
+            style={styles.toggle}
+          />
+        )}
       </Card>
       <InlineError message={error} />
     </View>
@@ -54,6 +78,8 @@ export function VisitNotesCard({
 
 const useStyles = createThemedStyles(({ tones }) => ({
   field: { gap: spacing.xs },
+  collapsed: { overflow: 'hidden' },
+  toggle: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
   focused: { borderColor: tones.primary.fill },
   invalid: { borderColor: tones.danger.fill },
 }));

@@ -32,6 +32,7 @@ export function VisitTypeRow({
     <ListRow
       {...rowProps}
       leading={<IconCircle {...ICONS[variant]} />}
+      numberOfLines={3}
       title={name}
       subtitle={joinDetails([
         itemCount === 0

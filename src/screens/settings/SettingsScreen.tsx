@@ -35,6 +35,7 @@ function VisitsSection({ settings }: { settings: Settings }) {
       <ListRow
         icon="person-circle-outline"
         title={t('settings.preparedBy')}
+        numberOfLines={2}
         subtitle={author || t('settings.preparedByHint')}
         onPress={() => navigation.navigate('PreparedBy')}
       />

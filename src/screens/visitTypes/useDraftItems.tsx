@@ -42,6 +42,7 @@ export function useDraftItems(storedItems: EditableItem[]) {
         message: t('visitTypes.items.removed', {
           label: isolateText(item.label),
         }),
+        messageLineCount: 2,
         action: {
           label: t('common.actions.undo'),
           onPress: () => setItems(current => insertAt(current, index, item)),

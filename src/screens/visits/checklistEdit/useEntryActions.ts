@@ -72,6 +72,7 @@ export function useEntryRemoval() {
           message: t('visitTypes.items.removed', {
             label: isolateText(removed.item.label),
           }),
+          messageLineCount: 2,
           action: {
             label: t('common.actions.undo'),
             onPress: () => restoreEntry(removed).catch(showFailure),
