@@ -49,6 +49,8 @@ export const openIssueSchema = z.object({
   firstVisitNumber: z.int(),
   latestVisitId: z.string(),
   latestVisitNumber: z.int(),
+  /** The newest photo of the issue, from any of its visits. */
+  photoPath: z.string().nullable(),
 });
 
 export type ProjectSummary = z.infer<typeof projectSummarySchema> & {

@@ -1,6 +1,7 @@
 import { createDevice } from '../../test/support/device';
 import {
   buildChecklistItem,
+  buildPhoto,
   buildProject,
   buildVisit,
   seedRecords,
@@ -39,6 +40,26 @@ test('an open issue shows the label and note of its highest-numbered visit', asy
       latestVisitNumber: 3,
     },
   ]);
+});
+
+test('an open issue keeps the photo of an earlier visit', async () => {
+  const device = createDevice();
+  const checklistItems = visits.map(visit =>
+    buildChecklistItem(visit, { issueId: 'leak' }),
+  );
+  const photo = buildPhoto(visits[0], {
+    checklistItemId: checklistItems[0].id,
+  });
+  await seedRecords(device, {
+    projects: [project],
+    visits,
+    checklistItems,
+    photos: [photo],
+  });
+
+  const [issue] = await listOpenIssues(device.runtime.database, project.id);
+
+  expect(issue.photoPath).toBe(photo.originalPath);
 });
 
 test('a tick in any visit closes the issue', async () => {

@@ -23,6 +23,13 @@ export function selectFirstVisitNumber(condition?: string): string {
   return selectFromFirstCopy('visits.number', condition);
 }
 
+const NEWEST_PHOTO_PATH = `(
+  SELECT coalesce(marked_path, original_path)
+  FROM checklist_items AS copy CROSS JOIN photos ON photos.checklist_item_id = copy.id
+  WHERE copy.project_id = item.project_id AND copy.issue_id = item.issue_id
+    AND copy.issue_id IS NOT NULL
+  ORDER BY taken_at DESC LIMIT 1)`;
+
 /** Oldest first; issues raised in the same visit keep that visit's order. */
 export function listOpenIssues(executor: SqlExecutor, projectId: string) {
   // With max(), SQLite takes the other columns from the row that has the maximum.
@@ -32,7 +39,7 @@ export function listOpenIssues(executor: SqlExecutor, projectId: string) {
     `SELECT item.issue_id AS issue_id, item.id AS checklist_item_id,
        item.label AS label, item.note AS note,
        item.visit_id AS latest_visit_id, max(visits.number) AS latest_visit_number,
-       ${selectFirstVisitNumber()} AS first_visit_number
+       ${selectFirstVisitNumber()} AS first_visit_number, ${NEWEST_PHOTO_PATH} AS photo_path
      FROM (${selectOpenIssueIds('?')}) AS open_issue
      CROSS JOIN checklist_items AS item
        ON item.project_id = ? AND item.issue_id = open_issue.issue_id AND item.issue_id IS NOT NULL

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { OpenIssue } from '../../domain/summaries';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
+import { MediaImage } from '../media/MediaImage';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { Paragraphs } from '../ui/Paragraphs';
 import { UserText } from '../ui/UserText';
 import { WrappingRow } from './WrappingRow';
 
@@ -36,26 +35,41 @@ export const OpenIssueCard = memo(function OpenIssueCardContent({
       testID="open-issue"
       stripe="danger"
       onPress={() => onOpenVisit(issue.latestVisitId)}
-      style={layout.row}
+      style={styles.card}
     >
-      <View style={styles.details}>
-        <UserText variant="subheading">{issue.label}</UserText>
-        {issue.note ? (
-          <Paragraphs variant="detail" tone="secondary">
-            {issue.note}
-          </Paragraphs>
-        ) : null}
-        <WrappingRow start={sinceBadge}>
-          {latestVisitNumber !== firstVisitNumber && (
-            <AppText variant="caption" tone="muted">
-              {t('projects.issues.latestVisit', { number: latestVisitNumber })}
-            </AppText>
-          )}
-        </WrappingRow>
+      <View style={styles.summary}>
+        <View style={layout.fill}>
+          <UserText variant="subheading" numberOfLines={3}>
+            {issue.label}
+          </UserText>
+          {issue.note ? (
+            <UserText variant="detail" tone="secondary" numberOfLines={4}>
+              {issue.note}
+            </UserText>
+          ) : null}
+        </View>
+        {issue.photoPath !== null && (
+          <MediaImage
+            compact
+            size="thumbnail"
+            mediaPath={issue.photoPath}
+            style={styles.photo}
+          />
+        )}
       </View>
-      <Icon name="chevron-forward" tone="muted" />
+      <WrappingRow start={sinceBadge}>
+        {latestVisitNumber !== firstVisitNumber && (
+          <AppText variant="caption" tone="muted">
+            {t('projects.issues.latestVisit', { number: latestVisitNumber })}
+          </AppText>
+        )}
+      </WrappingRow>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ details: { flex: 1, gap: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  photo: { width: 64, height: 64 },
+});
