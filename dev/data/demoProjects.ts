@@ -156,7 +156,7 @@ export const PROJECTS: DemoProject[] = [
     position: { lat: 24.148772, lng: 47.305114 },
     people: [PEOPLE.huda, PEOPLE.omar],
     visitCount: 3,
-    daysSinceLastVisit: 69,
+    daysSinceLastVisit: 2,
     sceneNames: ['rebar', 'frame', 'trench'],
   },
   {
@@ -167,7 +167,7 @@ export const PROJECTS: DemoProject[] = [
     position: { lat: 24.666391, lng: 46.735528 },
     people: [PEOPLE.tariq, PEOPLE.anil],
     visitCount: 5,
-    daysSinceLastVisit: 84,
+    daysSinceLastVisit: 3,
     sceneNames: ['panel', 'cableTray', 'trench'],
   },
   {

@@ -74,16 +74,18 @@ export const flange = createScene(LANDSCAPE, [
   drawShape('M514 287h52v-8l26 13l-26 13v-8h-52z', '#1d7a44'),
 ]);
 
+const CIRCLE_PATH = 'M290 300a110 158 0 1 0 220 0a110 158 0 1 0 -220 0';
+const ARROW_PATH = 'M660 470L520 536m24 -36l-24 36l44 4';
+
+/** Each mark lies over its outline, as the app draws them. */
 export const markedFlange: Picture = {
   ...flange,
   content:
     flange.content +
-    drawLine(
-      'M290 300a110 158 0 1 0 220 0a110 158 0 1 0 -220 0',
-      '#EF2B2B',
-      8,
-    ) +
-    drawLine('M660 470L520 536m24 -36l-24 36l44 4', '#FFD60A', 8),
+    drawLine(CIRCLE_PATH, '#FFFFFF', 12) +
+    drawLine(CIRCLE_PATH, '#EF2B2B', 8) +
+    drawLine(ARROW_PATH, '#0B0D12', 12) +
+    drawLine(ARROW_PATH, '#FFD60A', 8),
 };
 
 export const pump = createScene(LANDSCAPE, [
