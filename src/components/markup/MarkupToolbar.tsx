@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MarkupTool, StrokeShape } from '../../domain/strokes';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { ColorPicker } from './ColorPicker';
@@ -16,6 +17,9 @@ const SHAPES: { shape: StrokeShape; icon: IconName }[] = [
   { shape: 'arrow', icon: 'arrow-forward' },
   { shape: 'circle', icon: 'ellipse-outline' },
 ];
+
+/** Below this scaled width, the three tools fit on one line only without their icons. */
+const MIN_ICON_WIDTH = 255;
 
 interface MarkupToolbarProps {
   tool: MarkupTool;
@@ -42,6 +46,7 @@ export function MarkupToolbar({
   const { t } = useTranslation();
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const showsIcons = useScaledWidth() >= MIN_ICON_WIDTH;
   const [toolsHeight, setToolsHeight] = useState(0);
 
   return (
@@ -61,7 +66,7 @@ export function MarkupToolbar({
             repeatable
             variant="link"
             tone="default"
-            icon="arrow-undo"
+            icon={showsIcons ? 'arrow-undo' : undefined}
             label={t('common.actions.undo')}
             disabled={!canDraw || !canUndo}
             onPress={onUndo}
@@ -72,6 +77,7 @@ export function MarkupToolbar({
             label={t('common.actions.clear')}
             disabled={!canDraw || !canClear}
             onPress={onClear}
+            style={styles.clear}
           />
         </View>
         <View
@@ -86,7 +92,7 @@ export function MarkupToolbar({
               role="radio"
               aria-checked={shape === tool.shape}
               variant={shape === tool.shape ? 'primary' : 'neutral'}
-              icon={icon}
+              icon={showsIcons ? icon : undefined}
               label={t(`photos.shapes.${shape}`)}
               disabled={!canDraw}
               onPress={() => onToolChange({ ...tool, shape })}
@@ -108,5 +114,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   tools: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  clear: { marginStart: spacing.xs },
   shape: { flexGrow: 1, paddingHorizontal: spacing.xs },
 }));

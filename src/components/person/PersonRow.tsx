@@ -2,11 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Person } from '../../domain/entities';
 import { isolateText } from '../../i18n/bidi';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { formatContact } from './formatContact';
+
+/** Below this scaled width, a badge leaves too little room for the phone number. */
+const MIN_BADGE_WIDTH = 255;
 
 interface PersonRowProps {
   person: Person;
@@ -23,7 +27,12 @@ export const PersonRow = memo(function PersonRowContent({
   const { t } = useTranslation();
   const { name, kind, company } = person;
   const contact = person.phone || person.email;
+  const hasBadge = useScaledWidth() >= MIN_BADGE_WIDTH;
+  const label = t(
+    isLinked ? 'people.link.linked' : `common.personKind.${kind}`,
+  );
   const detailLines = [
+    !hasBadge && label,
     company && isolateText(company),
     contact && formatContact(contact),
   ];
@@ -36,12 +45,11 @@ export const PersonRow = memo(function PersonRowContent({
         numberOfLines={3}
         leading={<Avatar name={name} />}
         accessory={
-          isLinked ? (
-            <Badge icon="checkmark" label={t('people.link.linked')} />
-          ) : (
+          hasBadge && (
             <Badge
-              tone={kind === 'client' ? 'primary' : 'neutral'}
-              label={t(`common.personKind.${kind}`)}
+              icon={isLinked ? 'checkmark' : undefined}
+              tone={kind === 'client' && !isLinked ? 'primary' : 'neutral'}
+              label={label}
             />
           )
         }

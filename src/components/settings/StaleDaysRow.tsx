@@ -9,7 +9,8 @@ import { InlineError } from '../ui/InlineError';
 import { ListRow } from '../ui/ListRow';
 import { TextField } from '../ui/TextField';
 
-const FIELD_WIDTH = 100;
+/** Fits "365 days". */
+const TEXT_WIDTH = 64;
 
 interface StaleDaysRowProps {
   /** Read once, on mount. */
@@ -19,7 +20,7 @@ interface StaleDaysRowProps {
 
 export function StaleDaysRow({ initialDays, onChange }: StaleDaysRowProps) {
   const { t } = useTranslation();
-  const width = FIELD_WIDTH * useFontScale();
+  const width = TEXT_WIDTH * useFontScale() + 3 * spacing.md;
   const [text, setText] = useState(String(initialDays));
   const daysBeforeEdit = useRef(initialDays);
   const typedDays = parseStaleDays(text);

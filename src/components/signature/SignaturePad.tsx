@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fixedColors } from '../../theme/colors';
+import { fixedColors, lightTheme } from '../../theme/colors';
 import { radii, spacing } from '../../theme/tokens';
 import { useViewSize } from '../drawing/useViewSize';
 import { AppText } from '../ui/AppText';
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.md,
     borderWidth: 1,
-    borderColor: fixedColors.paperRule,
+    borderColor: lightTheme.colors.fieldBorder,
     borderRadius: radii.lg,
     backgroundColor: fixedColors.paper,
     overflow: 'hidden',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Children } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
-import { useFontScale } from '../../theme/useFontScale';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 import { ButtonLayoutContext } from './buttonLayout';
 
 interface FooterProps {
@@ -20,7 +20,7 @@ const MIN_INLINE_WIDTHS: Record<number, number> = { 2: 310, 3: 375 };
 export function Footer({ notice, children }: FooterProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const scaledWidth = useWindowDimensions().width / useFontScale();
+  const scaledWidth = useScaledWidth();
   const isCompact =
     scaledWidth < (MIN_INLINE_WIDTHS[Children.toArray(children).length] ?? 0);
 

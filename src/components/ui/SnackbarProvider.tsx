@@ -82,6 +82,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
               <Snackbar
                 key={current.id}
                 message={current.message}
+                messageLineCount={current.messageLineCount}
                 action={
                   current.action && {
                     label: current.action.label,
