@@ -4,6 +4,7 @@ import type { AppServices } from '../../src/services/appServices';
 /** A `stalled` call never settles, which holds the app in its busy state. */
 export type Fault =
   | 'stalledDatabase'
+  | 'stalledPageRead'
   | 'failedRead'
   | 'fullStorage'
   | 'stalledResize'
@@ -49,6 +50,9 @@ export function injectFaults(
           ...connection,
           async execute(sql, parameters) {
             await stallOn('stalledDatabase');
+            if (sql.includes('OFFSET')) {
+              await stallOn('stalledPageRead');
+            }
             if (READ.test(sql)) {
               throwOn('failedRead');
             } else if (WRITE.test(sql)) {

@@ -31,6 +31,14 @@ export function tapRow(label: Label): Step {
       .click();
 }
 
+export function tapFirst(label: Label): Step {
+  return ({ page, resolveLabel }) =>
+    page
+      .getByRole('button', { name: resolveLabel(label) })
+      .first()
+      .click();
+}
+
 export function fillField(label: Label, text: string): Step {
   return context => getControl(context, label, 'textbox').fill(text);
 }

@@ -3,7 +3,14 @@ import { createEmptyRecordSet } from '../../../dev/data/seedSet';
 import type { TestFile } from '../../support/files';
 import { chooseFiles, downloadFile } from '../../support/files';
 import type { Label, Scene, Scenes, Step } from '../scene';
-import { addFault, chooseFile, expectText, tap, tapRow } from '../steps';
+import {
+  addFault,
+  chooseFile,
+  expectControl,
+  expectText,
+  tap,
+  tapRow,
+} from '../steps';
 import { TO_SETTINGS, TO_VISIT } from './paths';
 
 function createFile(content: Uint8Array): TestFile {
@@ -62,6 +69,17 @@ export const BACKUP_SCENES: Scenes = {
       expectText('backup.export.failed'),
     ],
   },
+  'export-missing-files': {
+    statements: [
+      "DELETE FROM projects WHERE id != 'WH-07'",
+      "UPDATE photos SET original_path = 'photos/missing-' || id || '.jpg'",
+    ],
+    steps: [
+      ...TO_SETTINGS,
+      exportBackup,
+      expectControl('common.actions.close'),
+    ],
+  },
   'import-summary': { steps: [...TO_SETTINGS, importOwnExport, expectSummary] },
   'import-summary-older': {
     steps: [...TO_SETTINGS, importFile(zipBackup()), expectSummary],
@@ -79,6 +97,10 @@ export const BACKUP_SCENES: Scenes = {
   'import-not-zip': createRefusalScene(
     strToU8('Site notes, not an archive'),
     'backup.refusals.notZip',
+  ),
+  'import-not-backup': createRefusalScene(
+    zipSync({ 'notes.txt': strToU8('Site notes') }),
+    'backup.refusals.notBackup',
   ),
   'import-damaged': createRefusalScene(
     zipBackup().slice(0, -30),
@@ -110,6 +132,7 @@ export const BACKUP_SCENES: Scenes = {
     steps: [
       ...TO_VISIT,
       tapRow('visits.date.change'),
+      tapRow('visits.date.time'),
       expectText('backup.recovery.screenErrorTitle'),
     ],
   },

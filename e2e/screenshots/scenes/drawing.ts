@@ -2,7 +2,9 @@ import type { Scenes, Step } from '../scene';
 import {
   addFault,
   drawOn,
+  executeSql,
   expectControl,
+  expectDeleted,
   expectModal,
   expectSaveError,
   expectText,
@@ -10,7 +12,7 @@ import {
   tapBack,
   tapSave,
 } from '../steps';
-import { PERSON, TO_VISIT, VISIT_ID } from './paths';
+import { createFallbackScenes, PERSON, TO_VISIT, VISIT_ID } from './paths';
 
 const openMarkedPhoto = tap(t => t('visits.photos.markedPhoto', { number: 1 }));
 const expectCanvas: Step = ({ page }) => page.locator('canvas').waitFor();
@@ -65,6 +67,15 @@ export const DRAWING_SCENES: Scenes = {
     steps: [...TO_MARKUP, tap('photos.delete.action'), expectModal],
   },
 
+  'markup-deleted': {
+    steps: [
+      ...TO_VISIT,
+      executeSql('DELETE FROM photos'),
+      openMarkedPhoto,
+      expectDeleted,
+    ],
+  },
+
   signature: { steps: TO_SIGNATURE },
   'signature-signed': { steps: TO_SIGNED },
   'signature-locating': {
@@ -89,6 +100,11 @@ export const DRAWING_SCENES: Scenes = {
     ],
   },
   'signature-discard': { steps: [...TO_SIGNED, tapBack, expectModal] },
+
+  ...createFallbackScenes('signature', {
+    path: TO_VISIT,
+    open: tap('visits.addAttendee'),
+  }),
 
   attendee: { steps: TO_ATTENDEE },
   'attendee-delete': {

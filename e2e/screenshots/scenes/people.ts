@@ -1,5 +1,5 @@
 import { PEOPLE } from '../../../dev/data/demoDirectory';
-import type { Scenes, Step } from '../scene';
+import type { Scenes } from '../scene';
 import {
   addFault,
   expectControl,
@@ -9,6 +9,7 @@ import {
   fillField,
   searchFor,
   tap,
+  tapFirst,
   tapSave,
 } from '../steps';
 import {
@@ -31,12 +32,7 @@ const TO_LINK = [
   expectText('people.link.linked'),
 ];
 /** The row comes before its call button, whose name has the person's too. */
-const openLinkedPerson: Step = ({ page, resolveLabel }) =>
-  page
-    .getByRole('button', { name: resolveLabel(PERSON) })
-    .first()
-    .click();
-const TO_LINKED = [...TO_PROJECT, openLinkedPerson, expectModal];
+const TO_LINKED = [...TO_PROJECT, tapFirst(PERSON), expectModal];
 
 export const PEOPLE_SCENES: Scenes = {
   people: { steps: [...TO_PEOPLE, expectControl(PERSON)] },
@@ -80,6 +76,12 @@ export const PEOPLE_SCENES: Scenes = {
     steps: [...TO_PERSON, tap('people.delete.action'), expectModal],
   },
 
+  ...createFallbackScenes('person', {
+    path: [...TO_PEOPLE, expectControl(PERSON)],
+    open: tap(PERSON),
+    deletion: 'DELETE FROM people',
+  }),
+
   'link-person': { steps: TO_LINK },
   'link-person-role': {
     steps: [...TO_LINK, tap(PEOPLE.huda.name), expectModal],
@@ -92,6 +94,13 @@ export const PEOPLE_SCENES: Scenes = {
     ],
   },
   'linked-person': { steps: TO_LINKED },
+  'linked-person-role': {
+    steps: [
+      ...TO_LINKED,
+      tap('people.role.edit'),
+      expectText('people.role.hint'),
+    ],
+  },
   'linked-person-unlink': {
     steps: [
       ...TO_LINKED,

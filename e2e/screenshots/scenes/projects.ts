@@ -39,6 +39,7 @@ const locate = tap('projects.location.use');
 
 export const PROJECT_SCENES: Scenes = {
   projects: { steps: TO_PROJECTS },
+  'projects-loading': { faults: ['stalledPageRead'], steps: [expectSkeleton] },
   'projects-empty': {
     query: EMPTY,
     steps: [expectText('projects.list.emptyTitle')],
@@ -116,6 +117,11 @@ export const PROJECT_SCENES: Scenes = {
       expectModal,
     ],
   },
+  ...createFallbackScenes('project-edit', {
+    path: TO_PROJECT,
+    open: tap('projects.form.editTitle'),
+    deletion: DELETION,
+  }),
   'project-delete': {
     steps: [...TO_EDIT, tap('projects.deletion.action'), expectModal],
   },

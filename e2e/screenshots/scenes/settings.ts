@@ -6,6 +6,7 @@ import {
   expectText,
   fillField,
   tap,
+  tapFirst,
   tapRow,
   tapSave,
 } from '../steps';
@@ -14,7 +15,8 @@ import { createFallbackScenes, EMPTY, TO_PROJECTS, TO_SETTINGS } from './paths';
 const TO_TYPES = [...TO_SETTINGS, tapRow('settings.visitTypes')];
 const TO_TYPE = [
   ...TO_TYPES,
-  tap(VISIT_TYPES.inspection.name),
+  // A template of the same name is listed below it.
+  tapFirst(VISIT_TYPES.inspection.name),
   expectText('visitTypes.editor.checklist'),
 ];
 
@@ -54,6 +56,10 @@ export const SETTINGS_SCENES: Scenes = {
     steps: [...TO_TYPES, expectText('visitTypes.list.emptyTitle')],
   },
   'visit-type': { steps: TO_TYPE },
+  ...createFallbackScenes('visit-type', {
+    path: [...TO_TYPES, expectText('visitTypes.list.intro')],
+    open: tapFirst(VISIT_TYPES.inspection.name),
+  }),
   'visit-type-new-invalid': {
     steps: [
       ...TO_TYPES,

@@ -9,6 +9,7 @@ import {
   expectText,
   fillField,
   tap,
+  tapFirst,
   tapRow,
 } from '../steps';
 import {
@@ -29,6 +30,15 @@ const TO_EDITOR = [
   ...TO_VISIT,
   tap('common.actions.edit'),
   expectText('visitTypes.items.hint'),
+];
+const TO_FAILED_PHOTO = [
+  ...TO_VISIT,
+  chooseFile('visits.gallery', () => ({
+    name: 'site.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('not an image'),
+  })),
+  expectText('visits.photos.unreadable'),
 ];
 const tickIssue = tap(FLANGE_LABEL, 'checkbox');
 const shareReport = tap('visits.shareReport');
@@ -73,16 +83,15 @@ export const VISIT_SCENES: Scenes = {
     scrollTo: 'visits.photos.title',
   },
   'visit-photo-failed': {
-    steps: [
-      ...TO_VISIT,
-      chooseFile('visits.gallery', () => ({
-        name: 'site.jpg',
-        mimeType: 'image/jpeg',
-        buffer: Buffer.from('not an image'),
-      })),
-      expectText('visits.photos.unreadable'),
-    ],
+    steps: TO_FAILED_PHOTO,
     scrollTo: 'visits.photos.title',
+  },
+  'visit-photo-remove': {
+    steps: [
+      ...TO_FAILED_PHOTO,
+      tap(t => t('visits.photos.remove', { number: 7 })),
+      expectModal,
+    ],
   },
   'visit-missing-files': {
     statements: [
@@ -98,6 +107,13 @@ export const VISIT_SCENES: Scenes = {
   },
   'visit-date': {
     steps: [...TO_VISIT, tapRow('visits.date.change'), expectModal],
+  },
+  'visit-date-input': {
+    steps: [
+      ...TO_VISIT,
+      tapRow('visits.date.change'),
+      tapRow('visits.date.time'),
+    ],
   },
   'visit-menu': {
     steps: [...TO_VISIT, tap('visits.moreActions'), expectModal],
@@ -120,17 +136,18 @@ export const VISIT_SCENES: Scenes = {
   'checklist-edit-undo': {
     steps: [
       ...TO_EDITOR,
-      ({ page, resolveLabel }) =>
-        page
-          .getByRole('button', { name: resolveLabel('common.actions.remove') })
-          .first()
-          .click(),
+      tapFirst('common.actions.remove'),
       expectControl('common.actions.undo'),
     ],
   },
   'checklist-edit-remove-issue': {
     steps: [...TO_EDITOR, tapRow('common.actions.remove'), expectModal],
   },
+
+  ...createFallbackScenes('checklist-edit', {
+    path: TO_VISIT,
+    open: tap('common.actions.edit'),
+  }),
 
   'report-progress': {
     statements: CLEAR_VISIT,
