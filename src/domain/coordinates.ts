@@ -5,6 +5,11 @@ export interface Coordinates {
   lng: number;
 }
 
+export interface LocationFix extends Coordinates {
+  accuracyM: number;
+  measuredAt: Date;
+}
+
 /** ASCII digits with 6 decimals, which is about 0.1 m. */
 export function formatDegrees(degrees: number): string {
   return degrees.toFixed(DECIMAL_COUNT);

@@ -24,6 +24,18 @@ export class RecordNotFoundError extends Error {
   }
 }
 
+/** Throws RecordNotFoundError when the lookup of `id` found no `record`. */
+export function requireRecord<Entity>(
+  record: Entity | null | undefined,
+  entityName: string,
+  id: string,
+): Entity {
+  if (record === null || record === undefined) {
+    throw new RecordNotFoundError(entityName, id);
+  }
+  return record;
+}
+
 /** SQLite found the database file corrupt. */
 export class DamagedDatabaseError extends Error {
   name = 'DamagedDatabaseError';

@@ -18,3 +18,6 @@ export const VISIT_LIMITS = {
 export type VisitLimitName = keyof typeof VISIT_LIMITS;
 
 export const STALE_DAYS_RANGE = { min: 1, max: 365 } as const;
+
+/** The long side and JPEG quality of a stored photo, original or marked. */
+export const STORED_PHOTO_OPTIONS = { maxSidePx: 2048, quality: 80 } as const;

@@ -1,11 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { ImageFormat, Skia } from '@shopify/react-native-skia';
+import { ImageFormat } from '@shopify/react-native-skia';
+import { STORED_PHOTO_OPTIONS } from '../domain/limits';
 import { fixedColors, markupColors } from '../theme/colors';
 import type { MarkupColor, MarkupStroke, Point } from '../domain/strokes';
 import type { Size } from './geometry';
 import { getBounds } from './geometry';
 import type { Line } from './renderImage';
-import { drawLine, renderImage } from './renderImage';
+import { decodeImage, drawLine, renderImage } from './renderImage';
 import { buildStrokePath } from './strokePaths';
 
 export type PhotoImage =
@@ -22,7 +23,6 @@ export const OUTLINE_WIDTH_RATIO = 1.5;
 
 /** Of the photo's long side. */
 const STROKE_WIDTH_RATIO = 0.01;
-const JPEG_QUALITY = 80;
 
 /** Zooming in gives a finer stroke, though never one too thin for a report. */
 export function getStrokeWidth(imageSize: Size, zoomScale: number): number {
@@ -53,9 +53,7 @@ export function buildMarkupLines(stroke: MarkupStroke): Line[] {
 
 /** The caller disposes of the image. */
 export function decodePhoto(base64: string): PhotoImage {
-  const data = Skia.Data.fromBase64(base64);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
+  const image = decodeImage(base64);
   if (!image) {
     return { status: 'unreadable' };
   }
@@ -70,7 +68,7 @@ export function encodeMarkedPhoto(
 ): string {
   return renderImage(
     { width: image.width(), height: image.height() },
-    { format: ImageFormat.JPEG, quality: JPEG_QUALITY },
+    { format: ImageFormat.JPEG, quality: STORED_PHOTO_OPTIONS.quality },
     canvas => {
       canvas.drawImage(image, 0, 0);
       strokes.flatMap(buildMarkupLines).forEach(line => drawLine(canvas, line));

@@ -1,4 +1,8 @@
-import type { ImageFormat, SkCanvas } from '@shopify/react-native-skia';
+import type {
+  ImageFormat,
+  SkCanvas,
+  SkImage,
+} from '@shopify/react-native-skia';
 import {
   PaintStyle,
   Skia,
@@ -29,6 +33,14 @@ export function drawLine(canvas: SkCanvas, line: Line): void {
   canvas.drawPath(path, paint);
   paint.dispose();
   path.dispose();
+}
+
+/** Null when the bytes are not an image. The caller disposes of the result. */
+export function decodeImage(base64: string): SkImage | null {
+  const data = Skia.Data.fromBase64(base64);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image;
 }
 
 /** Runs `draw` on a transparent surface of `size` pixels, and returns the encoded image as base64. */

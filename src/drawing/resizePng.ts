@@ -4,14 +4,14 @@ import {
   MipmapMode,
   Skia,
 } from '@shopify/react-native-skia';
-import { renderImage } from './renderImage';
+import { decodeImage, renderImage } from './renderImage';
 
 /**
  * Scales a base64 image down to `maxSidePx` and keeps its transparency, which a
  * JPEG would turn black. Returns a base64 PNG, or null when the image is unreadable.
  */
 export function resizePng(base64: string, maxSidePx: number): string | null {
-  const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(base64));
+  const image = decodeImage(base64);
   if (!image) {
     return null;
   }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../domain/arrays';
 import type { Attendance } from '../domain/entities';
 import { joinDetails } from '../i18n/bidi';
 import { formatLocation } from '../i18n/formatText';
@@ -37,10 +38,7 @@ export function renderSignatureRows(
   const signatures = attendances.map(attendance =>
     renderSignature(attendance, context),
   );
-  const rows: Html[] = [];
-  for (let start = 0; start < signatures.length; start += SIGNATURES_PER_ROW) {
-    const cells = signatures.slice(start, start + SIGNATURES_PER_ROW);
-    rows.push(html`<div class="row grid">${cells}</div>`);
-  }
-  return rows;
+  return splitIntoChunks(signatures, SIGNATURES_PER_ROW).map(
+    cells => html`<div class="row grid">${cells}</div>`,
+  );
 }

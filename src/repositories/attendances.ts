@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../database/executor';
 import type { Attendance } from '../domain/entities';
 import { attendanceSchema } from '../domain/entities';
-import { RecordNotFoundError } from '../domain/errors';
+import { requireRecord } from '../domain/errors';
 import { insertRows, selectCount, selectRow, selectRows } from './rows';
 
 const table = { name: 'attendances', schema: attendanceSchema };
@@ -33,10 +33,7 @@ export async function getAttendance(
     'SELECT * FROM attendances WHERE id = ?',
     [attendanceId],
   );
-  if (!attendance) {
-    throw new RecordNotFoundError('attendance', attendanceId);
-  }
-  return attendance;
+  return requireRecord(attendance, 'attendance', attendanceId);
 }
 
 export function countAttendances(executor: SqlExecutor, visitId: string) {

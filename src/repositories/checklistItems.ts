@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../database/executor';
 import type { ChecklistItem } from '../domain/entities';
 import { checklistItemSchema } from '../domain/entities';
 import type { ChecklistEntry } from '../domain/summaries';
-import { selectFirstVisitNumber } from './issues';
+import { buildFirstVisitNumberSql } from './issues';
 import {
   booleanColumn,
   insertRows,
@@ -28,7 +28,7 @@ const entryRowSchema = checklistItemRowSchema.extend({
   fixedVisitNumber: z.int().nullable(),
 });
 
-function countIssueItems(condition: string): string {
+function buildIssueItemCountSql(condition: string): string {
   return `(SELECT count(*) FROM checklist_items
     WHERE project_id = item.project_id AND issue_id = item.issue_id
       AND issue_id IS NOT NULL AND ${condition})`;
@@ -42,10 +42,10 @@ export function listChecklistEntries(
     executor,
     entryRowSchema,
     `SELECT item.*,
-       ${countIssueItems('1')} AS issue_item_count,
-       ${countIssueItems('done = 1')} AS issue_done_count,
-       ${selectFirstVisitNumber()} AS first_visit_number,
-       ${selectFirstVisitNumber('copy.done = 1')} AS fixed_visit_number
+       ${buildIssueItemCountSql('1')} AS issue_item_count,
+       ${buildIssueItemCountSql('done = 1')} AS issue_done_count,
+       ${buildFirstVisitNumberSql()} AS first_visit_number,
+       ${buildFirstVisitNumberSql('copy.done = 1')} AS fixed_visit_number
      FROM checklist_items AS item WHERE visit_id = ? ORDER BY sort_order, item.rowid`,
     [visitId],
   );

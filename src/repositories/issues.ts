@@ -3,14 +3,14 @@ import { openIssueSchema } from '../domain/summaries';
 import { selectRows } from './rows';
 
 /** SQL for the ids of a project's issues that have no ticked item. */
-export function selectOpenIssueIds(projectIdExpression: string): string {
+export function buildOpenIssueIdsSql(projectIdExpression: string): string {
   return `SELECT issue_id FROM checklist_items
     WHERE project_id = ${projectIdExpression} AND issue_id IS NOT NULL
     GROUP BY issue_id HAVING max(done) = 0`;
 }
 
 /** SQL for `column` of the earliest item that shares the issue of `item` and meets `condition`. */
-function selectFromFirstCopy(column: string, condition = '1'): string {
+function buildFirstCopySql(column: string, condition = '1'): string {
   return `(SELECT ${column}
     FROM checklist_items AS copy CROSS JOIN visits ON visits.id = copy.visit_id
     WHERE copy.project_id = item.project_id AND copy.issue_id = item.issue_id
@@ -19,8 +19,8 @@ function selectFromFirstCopy(column: string, condition = '1'): string {
 }
 
 /** SQL for the lowest visit number among the items that share the issue of `item`. */
-export function selectFirstVisitNumber(condition?: string): string {
-  return selectFromFirstCopy('visits.number', condition);
+export function buildFirstVisitNumberSql(condition?: string): string {
+  return buildFirstCopySql('visits.number', condition);
 }
 
 const NEWEST_PHOTO_PATH = `(
@@ -39,13 +39,13 @@ export function listOpenIssues(executor: SqlExecutor, projectId: string) {
     `SELECT item.issue_id AS issue_id, item.id AS checklist_item_id,
        item.label AS label, item.note AS note,
        item.visit_id AS latest_visit_id, max(visits.number) AS latest_visit_number,
-       ${selectFirstVisitNumber()} AS first_visit_number, ${NEWEST_PHOTO_PATH} AS photo_path
-     FROM (${selectOpenIssueIds('?')}) AS open_issue
+       ${buildFirstVisitNumberSql()} AS first_visit_number, ${NEWEST_PHOTO_PATH} AS photo_path
+     FROM (${buildOpenIssueIdsSql('?')}) AS open_issue
      CROSS JOIN checklist_items AS item
        ON item.project_id = ? AND item.issue_id = open_issue.issue_id AND item.issue_id IS NOT NULL
      CROSS JOIN visits ON visits.id = item.visit_id
      GROUP BY item.issue_id
-     ORDER BY first_visit_number, ${selectFromFirstCopy('copy.sort_order')}`,
+     ORDER BY first_visit_number, ${buildFirstCopySql('copy.sort_order')}`,
     [projectId, projectId],
   );
 }

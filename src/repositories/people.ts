@@ -5,7 +5,9 @@ import type { Person } from '../domain/entities';
 import { personSchema } from '../domain/entities';
 import type { PageRange } from '../domain/paging';
 import { extractDigits, getPhoneSearchDigits } from '../domain/phone';
-import { joinSearchFields, normalizeSearchText } from '../domain/text';
+import { joinSearchFields } from '../domain/text';
+import { ANY_ROW, matchSearchText } from './conditions';
+import type { Condition } from './conditions';
 import { insertRows, selectRow, selectRows, updateRow } from './rows';
 
 const table = {
@@ -25,24 +27,22 @@ function addSearchText(person: Person) {
   };
 }
 
-function matchSearchText(searchText: string) {
-  const text = normalizeSearchText(searchText);
-  if (text === '') {
-    return { sql: '1', parameters: [] };
-  }
+function matchTextOrPhone(searchText: string): Condition {
+  const text = matchSearchText(searchText);
   const phoneDigits = getPhoneSearchDigits(searchText);
   return phoneDigits === null
-    ? { sql: 'instr(search_text, ?) > 0', parameters: [text] }
+    ? text
     : {
-        sql: '(instr(search_text, ?) > 0 OR search_text GLOB ?)',
-        parameters: [text, `*${PHONE_DIGITS_MARKER}*${phoneDigits}*`],
+        sql: `(${text.sql} OR search_text GLOB ?)`,
+        parameters: [
+          ...text.parameters,
+          `*${PHONE_DIGITS_MARKER}*${phoneDigits}*`,
+        ],
       };
 }
 
-function matchKind(filter: PersonFilter) {
-  return filter === 'all'
-    ? { sql: '1', parameters: [] }
-    : { sql: 'kind = ?', parameters: [filter] };
+function matchKind(filter: PersonFilter): Condition {
+  return filter === 'all' ? ANY_ROW : { sql: 'kind = ?', parameters: [filter] };
 }
 
 /** By name. The rest of the order is the index's own, so namesakes keep their page without a sort. */
@@ -52,7 +52,7 @@ export function listPeople(
   page: PageRange,
 ): Promise<Person[]> {
   const kind = matchKind(query.filter);
-  const search = matchSearchText(query.searchText);
+  const search = matchTextOrPhone(query.searchText);
   return selectRows(
     executor,
     personSchema,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { SqlExecutor } from '../database/executor';
 import type { Photo } from '../domain/entities';
 import { photoSchema } from '../domain/entities';
-import { RecordNotFoundError } from '../domain/errors';
+import { requireRecord } from '../domain/errors';
 import {
   createPlaceholders,
   insertRows,
@@ -74,10 +74,7 @@ export async function getPhoto(executor: SqlExecutor, photoId: string) {
     'SELECT * FROM photos WHERE id = ?',
     [photoId],
   );
-  if (!photo) {
-    throw new RecordNotFoundError('photo', photoId);
-  }
-  return photo;
+  return requireRecord(photo, 'photo', photoId);
 }
 
 export function updatePhoto(

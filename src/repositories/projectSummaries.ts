@@ -6,8 +6,9 @@ import {
   projectOverviewSchema,
   projectSummarySchema,
 } from '../domain/summaries';
-import { normalizeSearchText } from '../domain/text';
-import { selectOpenIssueIds } from './issues';
+import { ANY_ROW, matchSearchText } from './conditions';
+import type { Condition } from './conditions';
+import { buildOpenIssueIdsSql } from './issues';
 import { booleanColumn, selectColumn, selectRow, selectRows } from './rows';
 
 const LAST_ACTIVITY = 'coalesce(last_visit_at, created_at)';
@@ -21,7 +22,7 @@ const CLIENT_NAME = `(
   WHERE project_people.project_id = p.id AND people.kind = 'client'
   ORDER BY project_people.rowid LIMIT 1)`;
 
-function selectFromLastVisit(columnName: string): string {
+function buildLastVisitSql(columnName: string): string {
   return `(SELECT ${columnName} FROM visits WHERE project_id = p.id
     ORDER BY started_at DESC, number DESC LIMIT 1)`;
 }
@@ -32,17 +33,9 @@ export interface ProjectQuery {
   staleCutoff: string;
 }
 
-/** instr() treats the query as literal text, which LIKE would not. */
-function matchSearchText(searchText: string) {
-  const normalizedText = normalizeSearchText(searchText);
-  return normalizedText
-    ? { sql: 'instr(search_text, ?) > 0', parameters: [normalizedText] }
-    : { sql: '1', parameters: [] };
-}
-
-function matchFilter({ filter, staleCutoff }: ProjectQuery) {
+function matchFilter({ filter, staleCutoff }: ProjectQuery): Condition {
   if (filter === 'all') {
-    return { sql: '1', parameters: [] };
+    return ANY_ROW;
   }
   return filter === 'stale'
     ? { sql: IS_STALE, parameters: [staleCutoff] }
@@ -68,8 +61,8 @@ export function listProjectSummaries(
     executor,
     summaryRowSchema,
     `SELECT p.*, ${IS_STALE} AS is_stale, ${CLIENT_NAME} AS client_name,
-       ${selectFromLastVisit('utc_offset_minutes')} AS last_visit_utc_offset_minutes,
-       (SELECT count(*) FROM (${selectOpenIssueIds('p.id')})) AS open_issue_count
+       ${buildLastVisitSql('utc_offset_minutes')} AS last_visit_utc_offset_minutes,
+       (SELECT count(*) FROM (${buildOpenIssueIdsSql('p.id')})) AS open_issue_count
      FROM (
        SELECT id, name, code, status, created_at, last_visit_at FROM projects
        WHERE ${filter.sql} AND ${search.sql}
@@ -132,8 +125,8 @@ export function findProjectOverview(executor: SqlExecutor, projectId: string) {
     `SELECT p.*, ${CLIENT_NAME} AS client_name,
        (SELECT count(*) FROM visits WHERE project_id = p.id) AS visit_count,
        (SELECT count(*) FROM photos WHERE project_id = p.id) AS photo_count,
-       ${selectFromLastVisit('utc_offset_minutes')} AS last_visit_utc_offset_minutes,
-       ${selectFromLastVisit('visit_type_id')} AS last_visit_type_id
+       ${buildLastVisitSql('utc_offset_minutes')} AS last_visit_utc_offset_minutes,
+       ${buildLastVisitSql('visit_type_id')} AS last_visit_type_id
      FROM projects AS p WHERE id = ?`,
     [projectId],
   );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { SqlExecutor } from '../database/executor';
 import type { Project } from '../domain/entities';
 import { projectSchema } from '../domain/entities';
+import { requireRecord } from '../domain/errors';
 import { joinSearchFields } from '../domain/text';
 import { insertRows, selectRow, updateRow } from './rows';
 
@@ -28,6 +29,15 @@ export function findProject(executor: SqlExecutor, projectId: string) {
     projectSchema,
     'SELECT * FROM projects WHERE id = ?',
     [projectId],
+  );
+}
+
+/** Rejects with RecordNotFoundError when the project has been deleted. */
+export async function getProject(executor: SqlExecutor, projectId: string) {
+  return requireRecord(
+    await findProject(executor, projectId),
+    'project',
+    projectId,
   );
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { SqlExecutor } from '../database/executor';
+import { splitIntoChunks } from '../domain/arrays';
 import type { SqlRow, SqlValue } from '../services/sqliteDriver';
 
 /** The limits of Android 7's SQLite on variables and on terms in one VALUES list. */
@@ -105,8 +106,7 @@ export async function insertRows<Schema extends z.ZodObject>(
     Math.floor(MAX_VARIABLE_COUNT / fieldNames.length),
     MAX_VALUES_TERM_COUNT,
   );
-  for (let start = 0; start < rows.length; start += batchSize) {
-    const batch = rows.slice(start, start + batchSize);
+  for (const batch of splitIntoChunks(rows, batchSize)) {
     batch.forEach(row => table.schema.parse(row));
     await executor.execute(
       `INSERT INTO ${table.name} (${columnList}) VALUES ${batch.map(() => valuesTerm).join(', ')}`,

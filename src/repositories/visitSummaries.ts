@@ -11,15 +11,15 @@ import { selectRow, selectRows } from './rows';
 
 const NEWEST_FIRST = 'ORDER BY started_at DESC, number DESC';
 
-function countItems(condition: string): string {
+function buildItemCountSql(condition: string): string {
   return `(SELECT count(*) FROM checklist_items WHERE visit_id = v.id AND ${condition})`;
 }
 
 const SUMMARY_COLUMNS = `v.*,
-  ${countItems('1')} AS item_count,
-  ${countItems('done = 1')} AS done_count,
-  ${countItems('done = 0 AND issue_id IS NOT NULL')} AS issue_count,
-  ${countItems('done = 1 AND issue_id IS NOT NULL')} AS fixed_issue_count,
+  ${buildItemCountSql('1')} AS item_count,
+  ${buildItemCountSql('done = 1')} AS done_count,
+  ${buildItemCountSql('done = 0 AND issue_id IS NOT NULL')} AS issue_count,
+  ${buildItemCountSql('done = 1 AND issue_id IS NOT NULL')} AS fixed_issue_count,
   (SELECT count(*) FROM photos WHERE visit_id = v.id) AS photo_count,
   (SELECT count(*) FROM attendances WHERE visit_id = v.id) AS attendee_count,
   (SELECT min(signed_at) FROM attendances WHERE visit_id = v.id) AS first_signed_at`;

@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../database/executor';
 import type { Visit } from '../domain/entities';
 import { visitSchema } from '../domain/entities';
-import { RecordNotFoundError } from '../domain/errors';
+import { requireRecord } from '../domain/errors';
 import { insertRows, selectCount, selectRow, updateRow } from './rows';
 
 const table = { name: 'visits', schema: visitSchema };
@@ -15,10 +15,7 @@ export function findVisit(executor: SqlExecutor, visitId: string) {
 /** Rejects with RecordNotFoundError when the visit has been deleted. */
 export async function getVisit(executor: SqlExecutor, visitId: string) {
   const visit = await findVisit(executor, visitId);
-  if (!visit) {
-    throw new RecordNotFoundError('visit', visitId);
-  }
-  return visit;
+  return requireRecord(visit, 'visit', visitId);
 }
 
 export function countVisitsOfType(executor: SqlExecutor, visitTypeId: string) {

@@ -1,11 +1,5 @@
+import type { LocationFix } from '../domain/coordinates';
 import type { PermissionStatus } from './permission';
-
-export interface LocationFix {
-  lat: number;
-  lng: number;
-  accuracyM: number;
-  measuredAt: Date;
-}
 
 export type LocationResult =
   | { status: 'located'; fix: LocationFix }

@@ -2,7 +2,7 @@ export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
 
 export interface SqliteConnection {
-  /** Runs one statement. Rejects with StorageFullError when the disk is full. */
+  /** Runs one statement. Rejects with StorageFullError or DamagedDatabaseError when SQLite gives that cause. */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
   close(): Promise<void>;
 }

@@ -1,6 +1,6 @@
+import type { LocationFix } from '../../src/domain/coordinates';
 import type { Clock } from '../../src/services/clock';
 import type {
-  LocationFix,
   LocationResult,
   LocationSource,
 } from '../../src/services/locationSource';

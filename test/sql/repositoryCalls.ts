@@ -60,6 +60,7 @@ export const READ_CALLS = [
   ['getMediaDirectoryName'],
   ['getNextTypeSortOrder'],
   ['getPhoto', photo.id],
+  ['getProject', projectId],
   ['getSettings'],
   ['getVisit', visit.id],
   ['isDatabaseIntact'],
@@ -135,6 +136,7 @@ export const WRITE_CALLS = [
 
 /** These return part of a statement, which other functions run. */
 export const SQL_FRAGMENT_NAMES = [
-  'selectFirstVisitNumber',
-  'selectOpenIssueIds',
+  'matchSearchText',
+  'buildFirstVisitNumberSql',
+  'buildOpenIssueIdsSql',
 ];

@@ -4,7 +4,7 @@ import { v4 as createUuid } from 'uuid';
 import type { EditableItem } from '../../components/checklistEditor/ChecklistEditor';
 import { ItemLabelField } from '../../components/checklistEditor/ItemLabelField';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
-import { insertAt, moveItem } from '../../domain/ordering';
+import { insertAt, moveItem } from '../../domain/arrays';
 import { isolateText } from '../../i18n/bidi';
 
 /** A default checklist that is edited in memory until the form is saved. */

@@ -40,19 +40,19 @@ export async function pickBackupFile({
   services: { fileStore, documentPicker },
 }: StorageContext): Promise<string | null> {
   const archivePath = `${await createTemporaryDirectory(fileStore)}/backup.zip`;
-  try {
-    const result = await documentPicker.pickFile(archivePath);
-    if (result === 'unreadable') {
-      throw new BackupRefusedError('unreadableFile', 'pickFile copied no data');
-    }
-    if (result === 'picked') {
-      return archivePath;
-    }
-  } catch (error) {
-    await discardArchive(fileStore, archivePath);
-    throw error;
+  const result = await documentPicker
+    .pickFile(archivePath)
+    .catch(async (error: unknown) => {
+      await discardArchive(fileStore, archivePath);
+      throw error;
+    });
+  if (result === 'picked') {
+    return archivePath;
   }
   await discardArchive(fileStore, archivePath);
+  if (result === 'unreadable') {
+    throw new BackupRefusedError('unreadableFile', 'pickFile copied no data');
+  }
   return null;
 }
 

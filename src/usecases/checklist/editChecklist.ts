@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import type { SqlExecutor } from '../../database/executor';
+import { insertAt, moveItem } from '../../domain/arrays';
 import type { ChecklistItem } from '../../domain/entities';
-import { RecordNotFoundError } from '../../domain/errors';
-import { insertAt, moveItem } from '../../domain/ordering';
+import { requireRecord } from '../../domain/errors';
 import { assertWithinVisitLimit } from '../../domain/visitRules';
 import {
   deleteChecklistItem,
@@ -71,10 +71,7 @@ export function removeChecklistItem(
   return database.runTransaction(async transaction => {
     const items = await listChecklistItems(transaction, visitId);
     const index = items.findIndex(item => item.id === id);
-    const item = items[index];
-    if (!item) {
-      throw new RecordNotFoundError('checklistItem', id);
-    }
+    const item = requireRecord(items[index], 'checklistItem', id);
     await deleteChecklistItem(transaction, id);
     await markVisitEdited(transaction, visitId, services.clock.getNow());
     return { item, index };

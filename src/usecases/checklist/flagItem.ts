@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { ChecklistEntry } from '../../domain/summaries';
-import { RecordNotFoundError } from '../../domain/errors';
+import { requireRecord } from '../../domain/errors';
 import { canUnflag, findIssueToJoin } from '../../domain/issues';
 import {
   listChecklistEntries,
@@ -14,10 +14,7 @@ import type { ItemKey } from './editItem';
 
 function getEntry(entries: readonly ChecklistEntry[], itemId: string) {
   const entry = entries.find(({ id }) => id === itemId);
-  if (!entry) {
-    throw new RecordNotFoundError('checklistItem', itemId);
-  }
-  return entry;
+  return requireRecord(entry, 'checklistItem', itemId);
 }
 
 /** Unticks the item, and joins it to an open issue with its label or starts a new one. */

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '../../domain/arrays';
 import {
   deletePendingDeletions,
   listPendingDeletions,
@@ -16,8 +17,7 @@ export async function drainPendingDeletions({
   database,
 }: StorageContext): Promise<void> {
   const paths = await listPendingDeletions(database);
-  for (let start = 0; start < paths.length; start += BATCH_SIZE) {
-    const batch = paths.slice(start, start + BATCH_SIZE);
+  for (const batch of splitIntoChunks(paths, BATCH_SIZE)) {
     for (const path of batch) {
       await fileStore.deletePath(resolveMediaPath(fileStore, path));
       await fileStore.deletePath(resolveThumbnailPath(fileStore, path));

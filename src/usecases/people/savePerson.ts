@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import { RecordNotFoundError } from '../../domain/errors';
+import { requireRecord } from '../../domain/errors';
 import type { PersonInput } from '../../domain/personInput';
 import {
   findPerson,
@@ -31,10 +31,11 @@ export function editPerson(
   changes: Partial<PersonInput>,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    const person = await findPerson(transaction, personId);
-    if (!person) {
-      throw new RecordNotFoundError('Person', personId);
-    }
+    const person = requireRecord(
+      await findPerson(transaction, personId),
+      'person',
+      personId,
+    );
     await updatePerson(transaction, { ...person, ...changes });
   });
 }

@@ -1,4 +1,5 @@
-import { RecordNotFoundError } from '../../domain/errors';
+import { requireRecord } from '../../domain/errors';
+import { STORED_PHOTO_OPTIONS } from '../../domain/limits';
 import type { PickedPhoto } from '../../domain/pendingPhoto';
 import {
   deletePendingPhoto,
@@ -10,8 +11,6 @@ import { addMediaFile } from '../media/mediaFiles';
 import { resizePhoto } from '../media/resizePhoto';
 import type { StorageContext } from '../storageContext';
 import { discardTemporaryPath } from '../temporaryFiles';
-
-export const STORED_PHOTO_OPTIONS = { maxSidePx: 2048, quality: 80 };
 
 /**
  * Turns a pending photo into a stored one. The source file outlives every
@@ -35,10 +34,11 @@ export async function storePhoto(
       writeFile: targetPath => fileStore.moveFile(path, targetPath),
       async writeRows(transaction, originalPath) {
         // The visit or the checklist item may have been deleted while the photo waited.
-        const pendingPhoto = await findPendingPhoto(transaction, id);
-        if (!pendingPhoto) {
-          throw new RecordNotFoundError('pendingPhoto', id);
-        }
+        const pendingPhoto = requireRecord(
+          await findPendingPhoto(transaction, id),
+          'pendingPhoto',
+          id,
+        );
         const visit = await getVisit(transaction, pendingPhoto.visitId);
         await insertPhotos(transaction, [
           {

@@ -1,8 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { RecordNotFoundError } from '../../domain/errors';
 import type { ProjectFields } from '../../domain/projectInput';
 import {
-  findProject,
+  getProject,
   insertProjects,
   updateProject,
 } from '../../repositories/projects';
@@ -35,9 +34,7 @@ export function editProject(
   fields: ProjectFields,
 ): Promise<void> {
   return database.runTransaction(async transaction => {
-    if (!(await findProject(transaction, projectId))) {
-      throw new RecordNotFoundError('project', projectId);
-    }
+    await getProject(transaction, projectId);
     const updatedAt = services.clock.getNow().toISOString();
     await updateProject(transaction, projectId, { ...fields, updatedAt });
     if (fields.status !== 'active') {

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../database/executor';
-import { RecordNotFoundError } from '../../domain/errors';
+import { requireRecord } from '../../domain/errors';
 import type { ReportSubject } from '../../domain/report';
 import type { SiteTime } from '../../i18n/formatDate';
 import type {
@@ -23,20 +23,18 @@ import type { StorageContext } from '../storageContext';
 
 async function getProjectOverview(executor: SqlExecutor, projectId: string) {
   const project = await findProjectOverview(executor, projectId);
-  if (!project) {
-    throw new RecordNotFoundError('project', projectId);
-  }
-  return project;
+  return requireRecord(project, 'project', projectId);
 }
 
 async function readVisitData(
   executor: SqlExecutor,
   visitId: string,
 ): Promise<VisitReportData> {
-  const visit = await findVisitSummary(executor, visitId);
-  if (!visit) {
-    throw new RecordNotFoundError('visit', visitId);
-  }
+  const visit = requireRecord(
+    await findVisitSummary(executor, visitId),
+    'visit',
+    visitId,
+  );
   return {
     kind: 'visit',
     visit,

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { Attendee } from '../../domain/attendeeInput';
 import { roundCoordinates } from '../../domain/coordinates';
-import type { SignatureFix } from '../../domain/signatureLocation';
+import type { LocationFix } from '../../domain/coordinates';
 import { assertWithinVisitLimit } from '../../domain/visitRules';
 import type { SignatureStroke } from '../../domain/strokes';
 import { encodeSignature } from '../../drawing/signature';
@@ -18,7 +18,7 @@ export interface NewSignature {
   attendee: Attendee;
   strokes: readonly SignatureStroke[];
   /** Resolves to null when the location is not available. */
-  waitForFix(): Promise<SignatureFix | null>;
+  waitForFix(): Promise<LocationFix | null>;
 }
 
 export async function addSignature(

@@ -1,10 +1,8 @@
 import pTimeout from 'p-timeout';
 import type { StoreApi } from 'zustand/vanilla';
 import { createStore } from 'zustand/vanilla';
-import type {
-  SignatureFix,
-  SignatureLocation,
-} from '../../domain/signatureLocation';
+import type { LocationFix } from '../../domain/coordinates';
+import type { SignatureLocation } from '../../domain/signatureLocation';
 import { FIX_TIMEOUT_MS, MAX_FIX_AGE_MS } from '../../domain/signatureLocation';
 import type { AppServices } from '../../services/appServices';
 import type { LocationResult } from '../../services/locationSource';
@@ -15,7 +13,7 @@ export interface LocationWatch {
   start(): () => void;
   markDenied(): void;
   /** The current fix, or the next one; null when denied or after FIX_TIMEOUT_MS. */
-  waitForFix(): Promise<SignatureFix | null>;
+  waitForFix(): Promise<LocationFix | null>;
 }
 
 /** Follows the phone's position while someone signs. */
@@ -31,11 +29,11 @@ export function createLocationWatch({
     state.setState(location, true);
   }
 
-  function getRemainingMs(fix: SignatureFix): number {
+  function getRemainingMs(fix: LocationFix): number {
     return fix.measuredAt.getTime() + MAX_FIX_AGE_MS - clock.getNow().getTime();
   }
 
-  function getCurrentFix(): SignatureFix | null {
+  function getCurrentFix(): LocationFix | null {
     const location = state.getState();
     return location.status === 'located' && getRemainingMs(location.fix) >= 0
       ? location.fix
@@ -72,7 +70,7 @@ export function createLocationWatch({
     markDenied: () => setLocation({ status: 'denied' }),
     waitForFix() {
       let unsubscribe: () => void;
-      const nextFix = new Promise<SignatureFix | null>(resolve => {
+      const nextFix = new Promise<LocationFix | null>(resolve => {
         function resolveWhenKnown() {
           const fix = getCurrentFix();
           if (fix || state.getState().status === 'denied') {

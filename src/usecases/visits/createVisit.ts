@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import { roundCoordinates } from '../../domain/coordinates';
-import { RecordNotFoundError } from '../../domain/errors';
+import { requireRecord } from '../../domain/errors';
 import { seedChecklist } from '../../domain/issues';
 import { assertWithinVisitLimit } from '../../domain/visitRules';
 import { insertChecklistItems } from '../../repositories/checklistItems';
 import { listOpenIssues } from '../../repositories/issues';
-import { findProject, refreshLastVisit } from '../../repositories/projects';
+import { getProject, refreshLastVisit } from '../../repositories/projects';
 import { insertVisits, updateVisit } from '../../repositories/visits';
 import { listVisitTypeItems } from '../../repositories/visitTypeItems';
 import { findVisitType } from '../../repositories/visitTypes';
@@ -45,14 +45,12 @@ export async function createVisit(
   const visitId = createUuid();
 
   await context.database.runTransaction(async transaction => {
-    const project = await findProject(transaction, projectId);
-    if (!project) {
-      throw new RecordNotFoundError('project', projectId);
-    }
-    const visitType = await findVisitType(transaction, visitTypeId);
-    if (!visitType) {
-      throw new RecordNotFoundError('visitType', visitTypeId);
-    }
+    const project = await getProject(transaction, projectId);
+    const visitType = requireRecord(
+      await findVisitType(transaction, visitTypeId),
+      'visitType',
+      visitTypeId,
+    );
     const typeItems = await listVisitTypeItems(transaction, visitTypeId);
     const seeds = seedChecklist(
       typeItems.map(item => item.label),

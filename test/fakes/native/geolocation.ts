@@ -1,7 +1,5 @@
-import type {
-  LocationFix,
-  LocationResult,
-} from '../../../src/services/locationSource';
+import type { LocationFix } from '../../../src/domain/coordinates';
+import type { LocationResult } from '../../../src/services/locationSource';
 import type { Phone } from './phone';
 import { EVENT_EMITTER_METHODS } from './phone';
 

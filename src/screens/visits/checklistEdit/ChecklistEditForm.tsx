@@ -5,8 +5,8 @@ import { RemoveItemDialog } from '../../../components/checklistEditor/RemoveItem
 import { Button } from '../../../components/ui/Button';
 import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Footer } from '../../../components/ui/Footer';
+import { moveItem } from '../../../domain/arrays';
 import type { EditableEntry } from '../../../domain/checklistEdit';
-import { moveItem } from '../../../domain/ordering';
 import { useAddChecklistItem } from '../../../hooks/useChecklistEdit';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useNewItemField } from '../../../hooks/useNewItemField';

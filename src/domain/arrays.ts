@@ -16,3 +16,15 @@ export function moveItem<Item extends { id: string }>(
   const otherItems = items.filter(({ id }) => id !== itemId);
   return item ? insertAt(otherItems, toIndex, item) : otherItems;
 }
+
+/** Consecutive slices of `chunkSize` elements; the last can be shorter. */
+export function splitIntoChunks<Element>(
+  elements: readonly Element[],
+  chunkSize: number,
+): Element[][] {
+  const chunks: Element[][] = [];
+  for (let start = 0; start < elements.length; start += chunkSize) {
+    chunks.push(elements.slice(start, start + chunkSize));
+  }
+  return chunks;
+}
