@@ -1,4 +1,5 @@
 import { createDevice } from '../../test/support/device';
+import { failStatements } from '../../test/support/statements';
 import { NewerDatabaseError, StorageFullError } from '../domain/errors';
 import { migrateDatabase, MIGRATIONS } from './migrate';
 
@@ -32,10 +33,10 @@ describe('opening', () => {
 
   test('is tried again after a failure', async () => {
     const device = createDevice();
-    device.beforeStatement = () => Promise.reject(new Error('disk I/O error'));
+    const stopFailing = failStatements(device, /./);
     await expect(listPaths(device)).rejects.toThrow('disk I/O error');
 
-    device.beforeStatement = () => undefined;
+    stopFailing();
 
     expect(await listPaths(device)).toEqual([]);
   });

@@ -1,10 +1,9 @@
-import { createDevice } from '../../test/support/device';
+import { createDeviceWith } from '../../test/support/device';
 import {
   buildChecklistItem,
   buildPhoto,
   buildProject,
   buildVisit,
-  seedRecords,
 } from '../../test/support/records';
 import { listChecklistEntries } from './checklistItems';
 import { listOpenIssues } from './issues';
@@ -15,8 +14,7 @@ const visits = [1, 2, 3].map(number => buildVisit(project, { number }));
 
 /** Each entry is `[visitNumber, fields]`. */
 async function seedItems(entries) {
-  const device = createDevice();
-  await seedRecords(device, {
+  const device = await createDeviceWith({
     projects: [project],
     visits,
     checklistItems: entries.map(([number, fields]) =>

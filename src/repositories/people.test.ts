@@ -1,4 +1,4 @@
-import { createDevice } from '../../test/support/device';
+import { createDeviceWith } from '../../test/support/device';
 import {
   buildAttendance,
   buildLink,
@@ -6,7 +6,6 @@ import {
   buildProject,
   buildVisit,
   readRecords,
-  seedRecords,
 } from '../../test/support/records';
 import { countPeople, deletePerson, listPeople, updatePerson } from './people';
 import { findProjectOverview } from './projectSummaries';
@@ -26,8 +25,7 @@ const ahmad = buildPerson({
 });
 
 async function seedDevice(records = {}) {
-  const device = createDevice();
-  await seedRecords(device, {
+  const device = await createDeviceWith({
     projects: [project],
     people: [ahmad, noura],
     ...records,

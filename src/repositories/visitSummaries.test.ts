@@ -1,11 +1,10 @@
-import { createDevice } from '../../test/support/device';
+import { createDeviceWith } from '../../test/support/device';
 import {
   buildAttendance,
   buildChecklistItem,
   buildPhoto,
   buildProject,
   buildVisit,
-  seedRecords,
 } from '../../test/support/records';
 import { listFirstPhotos } from './photos';
 import { findProjectOverview } from './projectSummaries';
@@ -14,8 +13,7 @@ import { findVisitSummary, listVisitSummaries } from './visitSummaries';
 const project = buildProject();
 
 async function seedProject(records) {
-  const device = createDevice();
-  await seedRecords(device, { projects: [project], ...records });
+  const device = await createDeviceWith({ projects: [project], ...records });
   return device.runtime.database;
 }
 

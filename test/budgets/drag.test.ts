@@ -1,6 +1,7 @@
 import { ChecklistEditPage } from '../pages/ChecklistEditPage';
 import { countRenderedViews } from '../support/countRenderedViews';
-import { buildItems, openVisit } from '../support/visitScreen';
+import { buildItems } from '../support/visit';
+import { openVisit } from '../support/visitScreen';
 import { startRowDrag } from './drag';
 import { waitUntilIdle } from './screenQueries';
 

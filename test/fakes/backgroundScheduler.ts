@@ -3,34 +3,23 @@ import type {
   BackgroundTask,
 } from '../../src/services/backgroundScheduler';
 
-function runTask(taskName: string, task: BackgroundTask | null) {
-  if (!task) {
-    throw new Error(`${taskName} has not been registered`);
-  }
-  return task();
-}
-
 export function createFakeBackgroundScheduler() {
+  let headlessTask: BackgroundTask | null = null;
+
   const scheduler = {
     outcome: 'scheduled' as 'scheduled' | 'unavailable',
-    periodicTask: null as BackgroundTask | null,
-    headlessTask: null as BackgroundTask | null,
 
-    runPeriodicTask: (): Promise<void> =>
-      runTask('periodicTask', scheduler.periodicTask),
-    invokeHeadlessTask: (): Promise<void> =>
-      runTask('headlessTask', scheduler.headlessTask),
-
-    async schedulePeriodicTask(
-      task: BackgroundTask,
-    ): Promise<'scheduled' | 'unavailable'> {
-      if (scheduler.outcome === 'scheduled') {
-        scheduler.periodicTask = task;
+    invokeHeadlessTask(): Promise<void> {
+      if (!headlessTask) {
+        throw new Error('headlessTask has not been registered');
       }
-      return scheduler.outcome;
+      return headlessTask();
     },
+
+    schedulePeriodicTask: async (): Promise<'scheduled' | 'unavailable'> =>
+      scheduler.outcome,
     registerHeadlessTask(task: BackgroundTask) {
-      scheduler.headlessTask = task;
+      headlessTask = task;
     },
   };
   return scheduler satisfies BackgroundScheduler;

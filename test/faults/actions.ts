@@ -27,7 +27,7 @@ import {
   exportArchive,
   getDatabasePath,
 } from '../support/backups';
-import { createDevice } from '../support/device';
+import { createDeviceWith } from '../support/device';
 import { createJpeg } from '../support/images';
 import {
   buildAttendance,
@@ -37,7 +37,6 @@ import {
   buildPhoto,
   buildProject,
   buildVisit,
-  seedRecords,
 } from '../support/records';
 
 const project = buildProject();
@@ -64,9 +63,8 @@ const stroke = { shape: 'pen', color: 'blue', points, width: 4 };
 
 /** Two projects with every kind of record and file. */
 export async function createSeededDevice() {
-  const device = createDevice();
   const photos = [plainPhoto, markedPhoto, otherPhoto];
-  await seedRecords(device, {
+  const device = await createDeviceWith({
     projects: [project, otherProject],
     visits: [visit, otherVisit],
     checklistItems: [item],
@@ -89,11 +87,10 @@ export async function createSeededDevice() {
 
 /** The backup reuses a media path of the seeded device for different bytes. */
 async function createBackupBytes() {
-  const device = createDevice();
   const importedProject = buildProject({ name: 'Imported project' });
   const importedVisit = buildVisit(importedProject);
   const { originalPath } = plainPhoto;
-  await seedRecords(device, {
+  const device = await createDeviceWith({
     projects: [importedProject],
     visits: [importedVisit],
     checklistItems: [buildChecklistItem(importedVisit)],

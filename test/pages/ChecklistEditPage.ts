@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { ChecklistEditorPage } from './ChecklistEditorPage';
 import { Page } from './Page';
 
@@ -9,11 +8,8 @@ export class ChecklistEditPage extends ChecklistEditorPage {
 
   async finish(PageClass = Page) {
     await this.press(this.t('common.actions.done'));
-    await waitFor(() =>
-      expect(
-        this.queryText(this.t('visitTypes.checklistEdit.title')),
-      ).not.toBeOnTheScreen(),
+    return this.openAfterClose(PageClass, () =>
+      this.queryText(this.t('visitTypes.checklistEdit.title')),
     );
-    return this.open(PageClass);
   }
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Page } from './Page';
 import { PersonEditPage } from './PersonEditPage';
 import { PersonListPage } from './PersonListPage';
@@ -17,10 +17,9 @@ export class LinkPersonPage extends PersonListPage {
 
   async linkPerson(name, role, PageClass = Page) {
     await this.submitLink(name, role);
-    await waitFor(() =>
-      expect(screen.queryByText(this.t('people.link.addNew'))).toBeNull(),
+    return this.openAfterClose(PageClass, () =>
+      screen.queryByText(this.t('people.link.addNew')),
     );
-    return this.open(PageClass);
   }
 
   async addNew() {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { drawStroke, layOutView, pinchFingers } from '../support/touches';
 import { Page } from './Page';
 
@@ -59,14 +59,13 @@ export class MarkupPage extends Page {
     return this.waitUntilClosed(PageClass);
   }
 
-  async waitUntilClosed(PageClass = Page) {
-    await waitFor(() =>
-      expect(
+  waitUntilClosed(PageClass = Page) {
+    return this.openAfterClose(
+      PageClass,
+      () =>
         screen.queryAllByLabelText(this.t('photos.caption'), {
           includeHiddenElements: true,
-        }).length,
-      ).toBe(0),
+        })[0] ?? null,
     );
-    return this.open(PageClass);
   }
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Page } from './Page';
 
 /** The New visit sheet over Project Detail. */
@@ -6,13 +6,6 @@ export class NewVisitPage extends Page {
   async waitUntilShown() {
     await this.findControl(this.t('visitTypes.newType'));
     return this;
-  }
-
-  findCarryOverSwitch(openIssueCount) {
-    const name = this.t('visitTypes.newVisit.carryOver', {
-      count: openIssueCount,
-    });
-    return this.findControl(name, 'switch');
   }
 
   toggleCarryOver(openIssueCount) {
@@ -29,12 +22,9 @@ export class NewVisitPage extends Page {
 
   async startVisit(typeName, PageClass = Page) {
     await this.chooseType(typeName);
-    await waitFor(() =>
-      expect(
-        screen.queryByRole('button', { name: this.t('visitTypes.newType') }),
-      ).not.toBeOnTheScreen(),
+    return this.openAfterClose(PageClass, () =>
+      screen.queryByRole('button', { name: this.t('visitTypes.newType') }),
     );
-    return this.open(PageClass);
   }
 
   async createType(PageClass) {

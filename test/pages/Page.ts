@@ -22,6 +22,12 @@ export class Page {
     return new PageClass(this.device).waitUntilShown();
   }
 
+  /** Waits until `queryElement` no longer finds its part of this screen, then opens the next page. */
+  async openAfterClose(PageClass, queryElement) {
+    await waitFor(() => expect(queryElement()).not.toBeOnTheScreen());
+    return this.open(PageClass);
+  }
+
   /** `name` is a string or a RegExp. With several matches, the last one is used: a dialog comes after its screen. */
   async findControl(name, role = 'button') {
     return (await screen.findAllByRole(role, { name })).at(-1);

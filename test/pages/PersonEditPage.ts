@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Page } from './Page';
 
 export class PersonEditPage extends Page {
@@ -44,10 +44,9 @@ export class PersonEditPage extends Page {
     return this.waitUntilClosed(PageClass);
   }
 
-  async waitUntilClosed(PageClass) {
-    await waitFor(() =>
-      expect(screen.queryByLabelText(this.getFieldLabel('phone'))).toBeNull(),
+  waitUntilClosed(PageClass) {
+    return this.openAfterClose(PageClass, () =>
+      screen.queryByLabelText(this.getFieldLabel('phone')),
     );
-    return this.open(PageClass);
   }
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { drawStroke, layOutView } from '../support/touches';
 import { Page } from './Page';
 
@@ -49,12 +49,10 @@ export class SignaturePage extends Page {
 
   async confirm(PageClass = Page) {
     await this.pressConfirm();
-    await waitFor(() =>
-      expect(screen.queryAllByLabelText(this.t('signatures.pad')).length).toBe(
-        0,
-      ),
+    return this.openAfterClose(
+      PageClass,
+      () => screen.queryAllByLabelText(this.t('signatures.pad'))[0] ?? null,
     );
-    return this.open(PageClass);
   }
 
   async signAs(name, PageClass = Page) {

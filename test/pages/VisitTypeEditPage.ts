@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ChecklistEditorPage } from './ChecklistEditorPage';
 import { Page } from './Page';
 
@@ -27,14 +27,11 @@ export class VisitTypeEditPage extends ChecklistEditorPage {
     return this.waitUntilClosed(PageClass);
   }
 
-  async waitUntilClosed(PageClass) {
-    await waitFor(() =>
-      expect(
-        screen.queryByText(this.t('visitTypes.editor.checklist'), {
-          includeHiddenElements: true,
-        }),
-      ).not.toBeOnTheScreen(),
+  waitUntilClosed(PageClass) {
+    return this.openAfterClose(PageClass, () =>
+      screen.queryByText(this.t('visitTypes.editor.checklist'), {
+        includeHiddenElements: true,
+      }),
     );
-    return this.open(PageClass);
   }
 }

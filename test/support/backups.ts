@@ -13,7 +13,7 @@ import {
   pickBackupFile,
 } from '../../src/usecases/backup/inspectBackup';
 import { getMediaDirectory } from '../../src/usecases/media/mediaDirectory';
-import { createDevice, listMediaFiles } from './device';
+import { createDeviceWith, listMediaFiles } from './device';
 import {
   buildAttendance,
   buildChecklistItem,
@@ -23,7 +23,6 @@ import {
   buildProject,
   buildVisit,
   readRecords,
-  seedRecords,
 } from './records';
 
 const SQLITE_PAGE_BYTE_COUNT = 4096;
@@ -40,22 +39,24 @@ export async function createDeviceWithRecords(options) {
     buildVisit(projects[1]),
   ];
   const person = buildPerson();
-  const device = createDevice(options);
-  await seedRecords(device, {
-    projects,
-    visits,
-    people: [person],
-    projectPeople: [buildLink(projects[0], person, 'Client engineer')],
-    checklistItems: visits.map(visit => buildChecklistItem(visit)),
-    photos: [
-      buildPhoto(visits[1], { markedPath: 'photos/marked.jpg' }),
-      ...[...visits, visits[1]].map(visit => buildPhoto(visit)),
-    ],
-    attendances: [
-      buildAttendance(visits[1], { personId: person.id }),
-      buildAttendance(visits[2]),
-    ],
-  });
+  const device = await createDeviceWith(
+    {
+      projects,
+      visits,
+      people: [person],
+      projectPeople: [buildLink(projects[0], person, 'Client engineer')],
+      checklistItems: visits.map(visit => buildChecklistItem(visit)),
+      photos: [
+        buildPhoto(visits[1], { markedPath: 'photos/marked.jpg' }),
+        ...[...visits, visits[1]].map(visit => buildPhoto(visit)),
+      ],
+      attendances: [
+        buildAttendance(visits[1], { personId: person.id }),
+        buildAttendance(visits[2]),
+      ],
+    },
+    options,
+  );
   const directory = await getMediaDirectory(device.runtime);
   for (const mediaPath of listReferencedPaths(await readRecords(device))) {
     fs.appendFileSync(`${directory}/${mediaPath}`, mediaPath);

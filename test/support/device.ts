@@ -7,6 +7,7 @@ import { createNativeSqliteDriver } from '../../src/services/native/sqliteDriver
 import { createFakeServices } from '../fakes/createFakeServices';
 import { createSqliteBridge } from '../fakes/sqliteBridge';
 import { assertAndroid7AcceptsSql } from './android7Sql';
+import { seedRecords } from './records';
 
 const devices = [];
 
@@ -94,6 +95,13 @@ export function createDevice({ languageTag, now } = {}) {
 
   startProcess();
   devices.push(device);
+  return device;
+}
+
+/** A phone that holds `records`, which are the argument of seedRecords. */
+export async function createDeviceWith(records, options) {
+  const device = createDevice(options);
+  await seedRecords(device, records);
   return device;
 }
 

@@ -1,7 +1,7 @@
 import { normalizeText } from '../pages/Page';
 import { createReport } from '../../src/usecases/reports/createReport';
-import { createDevice } from './device';
-import { buildProject, buildVisit, seedRecords } from './records';
+import { createDeviceWith } from './device';
+import { buildProject, buildVisit } from './records';
 
 const CHARACTERS = { amp: '&', lt: '<', gt: '>', quot: '"', '#39': "'" };
 
@@ -37,15 +37,17 @@ export async function seedVisit({
   visitFields,
   buildTables = (_visit, _project) => ({}),
 } = {}) {
-  const device = createDevice({ languageTag });
   const project = buildProject(projectFields);
   const visit = buildVisit(project, visitFields);
   const tables = buildTables(visit, project);
-  await seedRecords(device, {
-    projects: [project],
-    visits: [visit],
-    ...tables,
-  });
+  const device = await createDeviceWith(
+    {
+      projects: [project],
+      visits: [visit],
+      ...tables,
+    },
+    { languageTag },
+  );
   return { device, project, visit, subject: { visitId: visit.id }, ...tables };
 }
 

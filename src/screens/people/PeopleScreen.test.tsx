@@ -2,9 +2,9 @@ import { waitFor } from '@testing-library/react-native';
 import { PeoplePage } from '../../../test/pages/PeoplePage';
 import { PersonEditPage } from '../../../test/pages/PersonEditPage';
 import { createDevice } from '../../../test/support/device';
-import { failStatements } from '../../../test/support/failStatements';
 import { launchApp } from '../../../test/support/launchApp';
 import { buildPerson, seedRecords } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 import { PAGE_SIZE } from '../../domain/paging';
 
 const noura = buildPerson({ phone: '+966 50 123 4567' });

@@ -2,7 +2,6 @@ import { act, fireEvent } from '@testing-library/react-native';
 import { PersonEditPage } from '../../../test/pages/PersonEditPage';
 import { ProjectPeoplePage } from '../../../test/pages/ProjectPeoplePage';
 import { createDevice } from '../../../test/support/device';
-import { failStatements } from '../../../test/support/failStatements';
 import { launchAtRoute } from '../../../test/support/launchApp';
 import {
   buildLink,
@@ -11,6 +10,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const EMAIL_ERROR = /^Enter one email address/;
 const STORAGE_ERROR = /could not use the phone’s storage/;

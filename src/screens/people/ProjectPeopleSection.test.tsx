@@ -1,6 +1,5 @@
 import { ProjectPeoplePage } from '../../../test/pages/ProjectPeoplePage';
 import { createDevice } from '../../../test/support/device';
-import { failStatements } from '../../../test/support/failStatements';
 import { launchAtRoute } from '../../../test/support/launchApp';
 import {
   buildLink,
@@ -9,6 +8,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const STORAGE_ERROR = /could not use the phone’s storage/;
 const project = buildProject();

@@ -12,6 +12,7 @@ import {
   buildVisit,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const project = buildProject({ lat: 24.7136, lng: 46.6753 });
 
@@ -185,15 +186,11 @@ describe('the timeline', () => {
 
   test('offers Retry after a failed read, and then shows the visits', async () => {
     const device = createDevice();
-    device.beforeStatement = sql => {
-      if (sql.includes('AS attendee_count')) {
-        throw new Error('disk I/O error');
-      }
-    };
+    const stopFailing = failStatements(device, /AS attendee_count/);
     const page = await openDetail({ visits: buildVisits(1) }, device);
     await page.findText('This could not be loaded');
 
-    device.beforeStatement = () => undefined;
+    stopFailing();
     await page.press('Retry');
 
     expect(await page.listVisits()).toHaveLength(1);

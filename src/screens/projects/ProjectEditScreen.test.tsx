@@ -10,6 +10,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 import { StorageFullError } from '../../domain/errors';
 
 const project = buildProject();
@@ -23,14 +24,6 @@ async function openStoredForm(records = {}) {
   await seedRecords(device, { projects: [project], ...records });
   const projects = await launchApp(device, ProjectsPage);
   return (await projects.openProject(project.name)).edit();
-}
-
-function failStatements(device, sqlPrefix) {
-  device.beforeStatement = sql => {
-    if (sql.startsWith(sqlPrefix)) {
-      throw new StorageFullError();
-    }
-  };
 }
 
 test('Save stores every field, trimmed', async () => {
@@ -100,11 +93,15 @@ test('a name over the limit is kept whole, with the limit beside it', async () =
 test('a failed save shows its cause, and Save then works with the same text', async () => {
   const form = await openNewForm();
   await form.fillFields({ name: 'Clinic' });
-  failStatements(form.device, 'INSERT INTO projects');
+  const stopFailing = failStatements(
+    form.device,
+    /^INSERT INTO projects/,
+    new StorageFullError(),
+  );
   await form.pressSave();
   await form.findText(/storage is full/);
 
-  form.device.beforeStatement = () => undefined;
+  stopFailing();
   await form.save();
 
   expect((await readRecords(form.device)).projects).toMatchObject([
@@ -158,7 +155,7 @@ test('deleting returns to the list, also from an edited form', async () => {
 
 test('a failed delete shows its cause and keeps the project', async () => {
   const form = await openStoredForm();
-  failStatements(form.device, 'DELETE FROM projects');
+  failStatements(form.device, /^DELETE FROM projects/, new StorageFullError());
 
   await form.pressDelete();
   await form.press('Delete');

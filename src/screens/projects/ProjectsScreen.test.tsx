@@ -10,6 +10,7 @@ import {
   buildVisit,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 async function launchWith(records, device = createDevice()) {
   await seedRecords(device, records);
@@ -184,16 +185,12 @@ test('the list reads the settings, the counts and one page, once each', async ()
 test('a failed read shows its cause, and Retry loads the list', async () => {
   const device = createDevice();
   await seedRecords(device, { projects: [buildProject()] });
-  device.beforeStatement = sql => {
-    if (sql.includes('AS client_name')) {
-      throw new Error('disk I/O error');
-    }
-  };
+  const stopFailing = failStatements(device, /AS client_name/);
   const page = new ProjectsPage(device);
   await launchApp(device);
   await page.findText(/could not use the phone’s storage/);
 
-  device.beforeStatement = () => undefined;
+  stopFailing();
   await page.press('Retry');
 
   await expectNames(page, ['Pump Station 3']);

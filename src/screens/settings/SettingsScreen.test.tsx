@@ -3,6 +3,7 @@ import { SettingsPage } from '../../../test/pages/SettingsPage';
 import { createDevice } from '../../../test/support/device';
 import { launchApp, relaunchApp } from '../../../test/support/launchApp';
 import { readRecords, seedRecords } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 async function openSettings(device) {
   return (await launchApp(device)).openTab('settings', SettingsPage);
@@ -58,11 +59,7 @@ describe('the stale threshold', () => {
   test('a failed write is shown', async () => {
     const device = createDevice();
     const settings = await openSettings(device);
-    device.beforeStatement = sql => {
-      if (sql.includes('stale_days = ?')) {
-        throw new Error('disk I/O error');
-      }
-    };
+    failStatements(device, /stale_days = \?/);
 
     await settings.setStaleDays('7');
 

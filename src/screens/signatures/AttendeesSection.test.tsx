@@ -8,6 +8,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const project = buildProject();
 const visit = buildVisit(project);
@@ -78,11 +79,7 @@ test('a confirmed delete removes the attendee and the signature file', async () 
 test('a failed delete says why and keeps the signature', async () => {
   const page = await openVisit();
   await askToDelete(page);
-  page.device.beforeStatement = sql => {
-    if (sql.startsWith('DELETE FROM attendances')) {
-      throw new Error('disk I/O error');
-    }
-  };
+  failStatements(page.device, /^DELETE FROM attendances/);
 
   await page.press('Delete');
 

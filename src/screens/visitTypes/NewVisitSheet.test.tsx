@@ -3,7 +3,6 @@ import { NewVisitPage } from '../../../test/pages/NewVisitPage';
 import { ProjectDetailPage } from '../../../test/pages/ProjectDetailPage';
 import { VisitTypeEditPage } from '../../../test/pages/VisitTypeEditPage';
 import { createDevice } from '../../../test/support/device';
-import { failStatements } from '../../../test/support/failStatements';
 import { launchAtRoute } from '../../../test/support/launchApp';
 import {
   buildChecklistItem,
@@ -14,6 +13,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const project = buildProject();
 const safetyWalk = buildVisitType({ name: 'Safety walk' });

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { VisitTypesPage } from '../../../test/pages/VisitTypesPage';
 import { createDevice } from '../../../test/support/device';
-import { failStatements } from '../../../test/support/failStatements';
 import { launchAtRoute } from '../../../test/support/launchApp';
 import {
   buildProject,
@@ -11,6 +10,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const survey = buildVisitType({ name: 'Survey' });
 const project = buildProject();

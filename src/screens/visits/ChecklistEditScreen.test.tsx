@@ -2,7 +2,6 @@ import { waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { ChecklistEditPage } from '../../../test/pages/ChecklistEditPage';
 import { createDevice } from '../../../test/support/device';
-import { failStatements } from '../../../test/support/failStatements';
 import { launchAtRoute } from '../../../test/support/launchApp';
 import {
   buildChecklistItem,
@@ -12,6 +11,7 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 
 const project = buildProject();
 const earlierVisit = buildVisit(project);

@@ -6,13 +6,11 @@ import {
   readRecords,
 } from '../../../test/support/records';
 import {
-  buildItems,
   failStatements,
   holdStatements,
-  openVisit,
-  project,
-  visit,
-} from '../../../test/support/visitScreen';
+} from '../../../test/support/statements';
+import { buildItems, project, visit } from '../../../test/support/visit';
+import { openVisit } from '../../../test/support/visitScreen';
 import { VISIT_LIMITS } from '../../domain/limits';
 
 const ITEM_UPDATE = /UPDATE checklist_items/;

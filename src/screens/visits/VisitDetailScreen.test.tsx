@@ -9,13 +9,9 @@ import {
   buildVisit,
   readRecords,
 } from '../../../test/support/records';
-import {
-  buildItems,
-  failStatements,
-  openVisit,
-  project,
-  visit,
-} from '../../../test/support/visitScreen';
+import { failStatements } from '../../../test/support/statements';
+import { buildItems, project, visit } from '../../../test/support/visit';
+import { openVisit } from '../../../test/support/visitScreen';
 
 test('a deleted visit says so', async () => {
   const page = await launchAtRoute(createDevice(), 'VisitDetail', {

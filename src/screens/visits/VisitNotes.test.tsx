@@ -2,11 +2,9 @@ import { act } from '@testing-library/react-native';
 import { AppState, StyleSheet } from 'react-native';
 import { Page } from '../../../test/pages/Page';
 import { readRecords } from '../../../test/support/records';
-import {
-  failStatements,
-  openVisit,
-  visit,
-} from '../../../test/support/visitScreen';
+import { failStatements } from '../../../test/support/statements';
+import { visit } from '../../../test/support/visit';
+import { openVisit } from '../../../test/support/visitScreen';
 import { TEXT_LIMITS } from '../../domain/limits';
 
 const NOTES = 'Crack at grid B4';

@@ -11,12 +11,8 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
-import {
-  buildItems,
-  openVisit,
-  project,
-  visit,
-} from '../../../test/support/visitScreen';
+import { buildItems, project, visit } from '../../../test/support/visit';
+import { openVisit } from '../../../test/support/visitScreen';
 import { VISIT_LIMITS } from '../../domain/limits';
 
 const buildPhotos = count =>

@@ -2,7 +2,8 @@ import { MarkupPage } from '../../../test/pages/MarkupPage';
 import { SignaturePage } from '../../../test/pages/SignaturePage';
 import { createJpeg } from '../../../test/support/images';
 import { buildPhoto } from '../../../test/support/records';
-import { openVisit, visit } from '../../../test/support/visitScreen';
+import { visit } from '../../../test/support/visit';
+import { openVisit } from '../../../test/support/visitScreen';
 
 test('stored photos are confirmed with their count', async () => {
   const { page } = await openVisit();

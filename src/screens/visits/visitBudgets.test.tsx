@@ -7,12 +7,8 @@ import {
   seedRecords,
 } from '../../../test/support/records';
 import { spyOnVisitViews } from '../../../test/support/viewRenders';
-import {
-  buildItems,
-  openVisit,
-  project,
-  visit,
-} from '../../../test/support/visitScreen';
+import { buildItems, project, visit } from '../../../test/support/visit';
+import { openVisit } from '../../../test/support/visitScreen';
 
 afterEach(() => jest.restoreAllMocks());
 

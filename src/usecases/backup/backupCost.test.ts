@@ -1,11 +1,10 @@
 import { exportArchive, importArchive } from '../../../test/support/backups';
-import { createDevice } from '../../../test/support/device';
+import { createDevice, createDeviceWith } from '../../../test/support/device';
 import {
   buildChecklistItem,
   buildPhoto,
   buildProject,
   buildVisit,
-  seedRecords,
 } from '../../../test/support/records';
 import { recordServiceCalls } from '../../../test/support/serviceCalls';
 
@@ -14,8 +13,7 @@ async function createDeviceWithRows({ photoCount, visitCount = 1 }) {
   const visits = Array.from({ length: visitCount }, (_, index) =>
     buildVisit(project, { number: index + 1 }),
   );
-  const device = createDevice();
-  await seedRecords(device, {
+  return createDeviceWith({
     projects: [project],
     visits,
     checklistItems: visits.flatMap(visit =>
@@ -23,7 +21,6 @@ async function createDeviceWithRows({ photoCount, visitCount = 1 }) {
     ),
     photos: Array.from({ length: photoCount }, () => buildPhoto(visits[0])),
   });
-  return device;
 }
 
 /** The asynchronous calls that `work` makes to the file store and the archiver, and its statement count. */

@@ -12,6 +12,7 @@ import {
 } from '../../../test/support/backups';
 import { createDevice, listMediaFiles } from '../../../test/support/device';
 import { readRecords } from '../../../test/support/records';
+import { failStatements } from '../../../test/support/statements';
 import { StorageFullError } from '../../domain/errors';
 import { importBackup, importOverDamagedDatabase } from './importBackup';
 import { summarizePhone } from './summarizePhone';
@@ -102,9 +103,11 @@ describe('the summary of the phone', () => {
   );
 
   test('does not take full storage for damage', async () => {
-    sourceDevice.beforeStatement = () => {
-      throw new StorageFullError('database or disk is full');
-    };
+    failStatements(
+      sourceDevice,
+      /./,
+      new StorageFullError('database or disk is full'),
+    );
 
     await expect(
       summarizePhone(sourceDevice.runtime, EXPORTED_AT),

@@ -13,7 +13,7 @@ import { refreshLastVisit } from '../../repositories/projects';
 import { replaceRecordSet } from '../../repositories/recordSet';
 import { getMediaDirectory } from '../media/mediaDirectory';
 
-async function createDeviceWith(records, fileBytes) {
+async function createDeviceWithFiles(records, fileBytes) {
   const device = createDevice();
   const { database } = device.runtime;
   await database.runTransaction(executor =>
@@ -38,7 +38,7 @@ test('any record set survives export and import with every field and byte equal'
       recordSetArbitrary,
       fc.infiniteStream(fc.uint8Array({ minLength: 1, maxLength: 200 })),
       async (records, fileBytes) => {
-        const sourceDevice = await createDeviceWith(records, fileBytes);
+        const sourceDevice = await createDeviceWithFiles(records, fileBytes);
 
         await importArchive(targetDevice, await exportArchive(sourceDevice));
 

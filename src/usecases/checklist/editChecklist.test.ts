@@ -1,33 +1,20 @@
-import { createDevice } from '../../../test/support/device';
-import {
-  buildChecklistItem,
-  buildProject,
-  buildVisit,
-  readRecords,
-  seedRecords,
-} from '../../../test/support/records';
+import { buildChecklistItem, readRecords } from '../../../test/support/records';
+import { createDeviceWithVisit, visit } from '../../../test/support/visit';
 import { VisitLimitError } from '../../domain/errors';
 import { listChecklistEntries } from '../../repositories/checklistItems';
 import {
+  appendItem,
   moveChecklistItem,
   removeChecklistItem,
   restoreChecklistItem,
 } from './editChecklist';
 import { renameChecklistItem } from './editItem';
 
-const project = buildProject();
-const visit = buildVisit(project);
-
 async function createChecklist(itemCount) {
-  const device = createDevice();
   const items = Array.from({ length: itemCount }, (_, sortOrder) =>
     buildChecklistItem(visit, { sortOrder }),
   );
-  await seedRecords(device, {
-    projects: [project],
-    visits: [visit],
-    checklistItems: items,
-  });
+  const device = await createDeviceWithVisit({ checklistItems: items });
   return { device, runtime: device.runtime, items };
 }
 
@@ -84,4 +71,12 @@ test('a restore into a full checklist is rejected', async () => {
       index: 0,
     }),
   ).rejects.toThrow(VisitLimitError);
+});
+
+test('an item appended to a full checklist is rejected', async () => {
+  const { runtime } = await createChecklist(500);
+
+  await expect(appendItem(runtime, visit.id, 'Pumps')).rejects.toThrow(
+    VisitLimitError,
+  );
 });

@@ -1,10 +1,9 @@
-import { createDevice } from '../../../test/support/device';
+import { createDeviceWith } from '../../../test/support/device';
 import {
   buildChecklistItem,
   buildProject,
   buildVisit,
   readRecords,
-  seedRecords,
 } from '../../../test/support/records';
 import { flagItem, unflagItem } from './flagItem';
 
@@ -15,14 +14,12 @@ const secondVisit = buildVisit(project, { number: 2 });
 const otherProjectVisit = buildVisit(otherProject);
 const leak = { label: 'Flange 2', issueId: 'leak' };
 
-async function createDeviceWithItems(checklistItems) {
-  const device = createDevice();
-  await seedRecords(device, {
+function createDeviceWithItems(checklistItems) {
+  return createDeviceWith({
     projects: [project, otherProject],
     visits: [firstVisit, secondVisit, otherProjectVisit],
     checklistItems,
   });
-  return device;
 }
 
 /** Flags a ticked item of the second visit, beside `otherItems`, and resolves to it as stored. */

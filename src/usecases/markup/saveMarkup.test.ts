@@ -1,20 +1,16 @@
 import fs from 'node:fs';
-import { createDevice, listMediaFiles } from '../../../test/support/device';
+import { listMediaFiles } from '../../../test/support/device';
 import { findMarks, findPixels } from '../../../test/support/pixels';
 import {
   buildPhoto,
-  buildProject,
-  buildVisit,
   locateMediaFile,
   readRecords,
-  seedRecords,
 } from '../../../test/support/records';
+import { createDeviceWithVisit, visit } from '../../../test/support/visit';
 import { StorageFullError } from '../../domain/errors';
 import { deletePhoto } from '../photos/deletePhoto';
 import { saveMarkup } from './saveMarkup';
 
-const project = buildProject();
-const visit = buildVisit(project);
 const photo = buildPhoto(visit, { width: 400, height: 300 });
 
 function buildStroke(color, shape = 'pen') {
@@ -25,15 +21,7 @@ function buildStroke(color, shape = 'pen') {
   return { shape, color, points, width: 12 };
 }
 
-async function createPhotoDevice() {
-  const device = createDevice();
-  await seedRecords(device, {
-    projects: [project],
-    visits: [visit],
-    photos: [photo],
-  });
-  return device;
-}
+const createDeviceWithPhoto = () => createDeviceWithVisit({ photos: [photo] });
 
 function saveChanges(device, changes) {
   return saveMarkup(device.runtime, {
@@ -54,7 +42,7 @@ async function locateMarkedFile(device) {
 }
 
 test('a stroke is outlined, so that it reads on any background', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
 
   await saveChanges(device, { strokes: [buildStroke('red')] });
 
@@ -66,7 +54,7 @@ test('a stroke is outlined, so that it reads on any background', async () => {
 });
 
 test('new strokes are drawn over the earlier marks', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
   await saveChanges(device, { strokes: [buildStroke('red')] });
 
   await saveChanges(device, { strokes: [buildStroke('blue', 'circle')] });
@@ -77,7 +65,7 @@ test('new strokes are drawn over the earlier marks', async () => {
 });
 
 test('strokes after Clear are drawn on the original', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
   await saveChanges(device, { strokes: [buildStroke('red')] });
 
   await saveChanges(device, {
@@ -91,7 +79,7 @@ test('strokes after Clear are drawn on the original', async () => {
 });
 
 test('saving again deletes the previous marked file', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
   await saveChanges(device, { strokes: [buildStroke('red')] });
   const previousFile = await locateMarkedFile(device);
 
@@ -102,7 +90,7 @@ test('saving again deletes the previous marked file', async () => {
 });
 
 test('Clear with no strokes removes the marked image', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
   await saveChanges(device, { strokes: [buildStroke('red')] });
 
   await saveChanges(device, { isCleared: true });
@@ -114,7 +102,7 @@ test('Clear with no strokes removes the marked image', async () => {
 });
 
 test('a changed caption alone writes no image', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
   await saveChanges(device, { strokes: [buildStroke('red')] });
   const expectedFiles = listMediaFiles(device);
 
@@ -132,7 +120,7 @@ test.each([
   ['a caption', device => saveChanges(device, { caption: 'Drip' })],
   ['deleting the photo', device => deletePhoto(device.runtime, photo.id)],
 ])('%s marks the visit edited', async (_name, changePhoto) => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
 
   await changePhoto(device);
 
@@ -142,7 +130,7 @@ test.each([
 });
 
 test('saving without a change does not mark the visit edited', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
 
   await saveChanges(device, {});
 
@@ -150,7 +138,7 @@ test('saving without a change does not mark the visit edited', async () => {
 });
 
 test('a failed write keeps the previous marked image', async () => {
-  const device = await createPhotoDevice();
+  const device = await createDeviceWithPhoto();
   await saveChanges(device, { strokes: [buildStroke('red')] });
   const expectedPhoto = await readPhoto(device);
   const expectedFiles = listMediaFiles(device);

@@ -1,23 +1,11 @@
-import { createDevice } from '../../../test/support/device';
-import {
-  buildPhoto,
-  buildProject,
-  buildVisit,
-  seedRecords,
-} from '../../../test/support/records';
+import { buildPhoto } from '../../../test/support/records';
+import { createDeviceWithVisit, visit } from '../../../test/support/visit';
 import { getMediaDirectoryName } from '../../repositories/mediaDirectory';
 import { getThumbnailUri } from './thumbnails';
 
 async function createDeviceWithPhoto() {
-  const device = createDevice();
-  const project = buildProject();
-  const visit = buildVisit(project);
   const photo = buildPhoto(visit);
-  await seedRecords(device, {
-    projects: [project],
-    visits: [visit],
-    photos: [photo],
-  });
+  const device = await createDeviceWithVisit({ photos: [photo] });
   const directoryName = await getMediaDirectoryName(device.runtime.database);
   return {
     runtime: device.runtime,

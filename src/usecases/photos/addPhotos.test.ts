@@ -1,13 +1,11 @@
-import { createDevice, listMediaFiles } from '../../../test/support/device';
+import { listMediaFiles } from '../../../test/support/device';
 import { createJpeg, readImageMetadata } from '../../../test/support/images';
 import {
   buildPhoto,
-  buildProject,
-  buildVisit,
   locateMediaFile,
   readRecords,
-  seedRecords,
 } from '../../../test/support/records';
+import { createDeviceWithVisit, visit } from '../../../test/support/visit';
 import {
   StorageFullError,
   UnreadablePhotoError,
@@ -18,19 +16,7 @@ import { deleteVisit } from '../visits/deleteVisit';
 import { pickPhotos, takePhoto } from './addPhotos';
 import { resumePhotos } from './resumePhotos';
 
-const project = buildProject();
-const visit = buildVisit(project);
 const target = { visitId: visit.id, checklistItemId: null };
-
-async function createDeviceWithVisit(photoCount = 0) {
-  const device = createDevice();
-  await seedRecords(device, {
-    projects: [project],
-    visits: [visit],
-    photos: Array.from({ length: photoCount }, () => buildPhoto(visit)),
-  });
-  return device;
-}
 
 async function readStoredPhotos(device) {
   await device.runtime.photoQueue.waitUntilIdle();
@@ -145,8 +131,13 @@ describe('failures', () => {
 });
 
 describe('the limit of a visit', () => {
+  const createDeviceWithPhotos = length =>
+    createDeviceWithVisit({
+      photos: Array.from({ length }, () => buildPhoto(visit)),
+    });
+
   test('a pick past the limit reports the photos left out', async () => {
-    const device = await createDeviceWithVisit(VISIT_LIMITS.photos - 1);
+    const device = await createDeviceWithPhotos(VISIT_LIMITS.photos - 1);
 
     const result = await pickImages(device, Array(3).fill(await createJpeg()));
 
@@ -155,7 +146,7 @@ describe('the limit of a visit', () => {
   });
 
   test('the camera does not open for a full visit', async () => {
-    const device = await createDeviceWithVisit(VISIT_LIMITS.photos);
+    const device = await createDeviceWithPhotos(VISIT_LIMITS.photos);
 
     await expect(takePhoto(device.runtime, target)).rejects.toThrow(
       VisitLimitError,

@@ -1,4 +1,4 @@
-import { createDevice, listMediaFiles } from '../../../test/support/device';
+import { createDeviceWith, listMediaFiles } from '../../../test/support/device';
 import {
   buildAttendance,
   buildChecklistItem,
@@ -8,7 +8,6 @@ import {
   buildProject,
   buildVisit,
   readRecords,
-  seedRecords,
 } from '../../../test/support/records';
 import { deleteProject } from './deleteProject';
 
@@ -30,8 +29,7 @@ const records = {
 };
 
 test('deleting a project deletes its rows but not its linked people', async () => {
-  const device = createDevice();
-  await seedRecords(device, records);
+  const device = await createDeviceWith(records);
 
   await deleteProject(device.runtime, project.id);
 
@@ -47,11 +45,10 @@ test('deleting a project deletes its rows but not its linked people', async () =
 });
 
 test("deleting a project deletes its files and no other project's", async () => {
-  const device = createDevice();
   const otherProject = buildProject();
   const otherVisit = buildVisit(otherProject);
   const otherPhoto = buildPhoto(otherVisit);
-  await seedRecords(device, {
+  const device = await createDeviceWith({
     ...records,
     projects: [project, otherProject],
     visits: [...visits, otherVisit],

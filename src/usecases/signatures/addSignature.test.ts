@@ -1,28 +1,10 @@
-import { createDevice, listMediaFiles } from '../../../test/support/device';
-import {
-  buildAttendance,
-  buildProject,
-  buildVisit,
-  readRecords,
-  seedRecords,
-} from '../../../test/support/records';
+import { listMediaFiles } from '../../../test/support/device';
+import { buildAttendance, readRecords } from '../../../test/support/records';
+import { createDeviceWithVisit, visit } from '../../../test/support/visit';
 import { VisitLimitError } from '../../domain/errors';
 import { isEditedAfterSignature } from '../../domain/visitRules';
 import { markVisitEdited } from '../../repositories/visits';
 import { addSignature } from './addSignature';
-
-const project = buildProject();
-const visit = buildVisit(project);
-
-async function createVisitDevice(attendances = []) {
-  const device = createDevice();
-  await seedRecords(device, {
-    projects: [project],
-    visits: [visit],
-    attendances,
-  });
-  return device;
-}
 
 function signVisit(device, waitForFix = async () => null) {
   return addSignature(device.runtime, {
@@ -39,7 +21,7 @@ function signVisit(device, waitForFix = async () => null) {
 }
 
 test('signedAt is the time of the request, however long the fix takes', async () => {
-  const device = await createVisitDevice();
+  const device = await createDeviceWithVisit();
   const { clock } = device.services;
   const expectedSignedAt = clock.getNow().toISOString();
 
@@ -53,7 +35,7 @@ test('signedAt is the time of the request, however long the fix takes', async ()
 });
 
 test('a note typed just before signing is not a later edit', async () => {
-  const device = await createVisitDevice();
+  const device = await createDeviceWithVisit();
   const { clock } = device.services;
   const { autosave, database } = device.runtime;
   autosave.setDraft('notes', {
@@ -74,7 +56,7 @@ test('a note typed just before signing is not a later edit', async () => {
 });
 
 test('signing does not mark the visit edited', async () => {
-  const device = await createVisitDevice();
+  const device = await createDeviceWithVisit();
 
   await signVisit(device);
 
@@ -82,9 +64,9 @@ test('signing does not mark the visit edited', async () => {
 });
 
 test('the 101st attendee is refused and leaves no file', async () => {
-  const device = await createVisitDevice(
-    Array.from({ length: 100 }, () => buildAttendance(visit)),
-  );
+  const device = await createDeviceWithVisit({
+    attendances: Array.from({ length: 100 }, () => buildAttendance(visit)),
+  });
 
   await expect(signVisit(device)).rejects.toThrow(VisitLimitError);
 
