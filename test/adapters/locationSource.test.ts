@@ -43,6 +43,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       measuredAt: device.clock.getNow(),
     };
     device.clock.advanceMs(60_000);
+    jest.useFakeTimers({ now: device.clock.getNow() });
 
     const { fix } = await services.locationSource.getCurrentLocation(1000);
 
@@ -81,4 +82,14 @@ test('on Android, approximate location counts as granted and is not requested ag
 
   expect(await services.locationSource.requestPermission()).toBe('granted');
   expect(device.locationSource.permissionRequestCount).toBe(0);
+});
+
+test("on Android, a fix is dated by the phone's clock, however far that is from satellite time", async () => {
+  const { services, device } = startPhoneWithPermission('android');
+  const phoneTime = new Date(device.clock.getNow().getTime() + 300_000);
+  jest.useFakeTimers({ now: phoneTime });
+
+  const { fix } = await services.locationSource.getCurrentLocation(1000);
+
+  expect(fix.measuredAt).toEqual(phoneTime);
 });

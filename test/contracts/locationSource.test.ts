@@ -15,7 +15,7 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
   async function startLocationSource(location) {
     const { locationSource } = (await startServices({ location })).services;
     await locationSource.requestPermission();
-    jest.useFakeTimers();
+    jest.useFakeTimers({ now: LOCATED_RESULT.fix.measuredAt });
     return locationSource;
   }
 

@@ -30,7 +30,9 @@ function translatePosition({ coords, timestamp }: GeoPosition): LocationResult {
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyM: coords.accuracy,
-      measuredAt: new Date(timestamp),
+      // Android stamps a fix with satellite time, from which an offline phone's clock
+      // drifts, and delivers it at once. iOS uses the phone's clock and can replay a cached fix.
+      measuredAt: Platform.OS === 'android' ? new Date() : new Date(timestamp),
     },
   };
 }
