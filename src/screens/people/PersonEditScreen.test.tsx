@@ -116,6 +116,21 @@ describe('projects', () => {
     expect(await form.findControl('Link person')).toBeVisible();
   });
 
+  test('deleting a listed project returns to the form, with its edits', async () => {
+    const { form } = await openNoura(['Cold Store']);
+    await form.fillFields({ company: 'Wadi Foods' });
+    await form.press('Cold Store');
+    await form.press('Edit project');
+
+    await form.press('Delete project');
+    await form.press('Delete');
+
+    await form.findText(/^Not linked to a project/);
+    expect(await form.findPersonField('company')).toHaveDisplayValue(
+      'Wadi Foods',
+    );
+  });
+
   test('a change made from a project is merged into the form under it', async () => {
     const { device, form } = await openNoura(['Cold Store']);
     await form.fillFields({ company: 'Wadi Foods' });

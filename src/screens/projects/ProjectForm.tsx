@@ -47,7 +47,8 @@ export function ProjectForm({ stored }: { stored?: StoredProject }) {
 
   function leaveAfterDelete() {
     leaveGuard.allowLeaving();
-    navigation.dispatch(StackActions.popToTop());
+    // This form and the project's screen under it, which a person's form may have opened.
+    navigation.dispatch(StackActions.pop(2));
     showSnackbar({ message: t('projects.deletion.done') });
   }
 
