@@ -48,7 +48,7 @@ export const reports = {
     invalidText:
       'Some text is too long to save, so it would be missing from the report. Shorten the text marked in red, then share again.',
     unsavedPhotos:
-      'Visit {{number}} has photos that could not be saved, so the report would be incomplete. Retry, or remove them from the visit.',
+      'Visit {{number}} has photos that could not be saved, so the report would be incomplete. Retry, or remove them under Photos in the visit.',
     timeout:
       'Creating the PDF took too long. Close other apps, keep Jawla open and try again.',
     conversion:

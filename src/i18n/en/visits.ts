@@ -55,7 +55,7 @@ export const visits = {
     notSaved_one: '{{count}} photo was not saved',
     notSaved_other: '{{count}} photos were not saved',
     unreadable:
-      'The file is damaged or is not an image. Remove it, then take or choose the photo again.',
+      'The file is damaged or is not an image. Remove it under Photos, then take or choose the photo again.',
     skipped_one: '{{count}} photo was left out. {{cause}}',
     skipped_other: '{{count}} photos were left out. {{cause}}',
     camera: {
