@@ -25,9 +25,7 @@ function assertA4WithBundledFonts({ pages, fontNames }: PdfSummary) {
 }
 
 function findShareButton({ page, t }: Preview) {
-  return page
-    .getByRole('button', { name: t('projects.detail.shareReport') })
-    .last();
+  return page.getByRole('button', { name: t('reports.share') }).last();
 }
 
 async function openLatestVisit({ page, t }: Preview, projectName: string) {

@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { ar } from './ar';
 import { en } from './en';
 
@@ -36,4 +38,26 @@ test('both catalogs have the same keys, with six Arabic forms for each plural', 
 
 test('each Arabic text uses the same variables as the English one', () => {
   expect(listVariables(ar)).toEqual(listVariables(en));
+});
+
+function readAppSource() {
+  const directory = path.join(__dirname, '..');
+  return fs
+    .readdirSync(directory, { recursive: true })
+    .filter(name => /(?<!\.test)\.tsx?$/.test(name))
+    .map(name => fs.readFileSync(path.join(directory, name), 'utf8'))
+    .join('\n');
+}
+
+test('the app uses every key', () => {
+  const source = readAppSource();
+  // A key such as `common.status.${status}` uses every key that starts with "common.status.".
+  const prefixes = source.match(/(?<=`)(\w+\.)+(?=\$\{)/g);
+
+  const unusedKeys = listKeys(en)
+    .map(key => key.replace(PLURAL_SUFFIX_PATTERN, ''))
+    .filter(key => !source.includes(`'${key}'`))
+    .filter(key => !prefixes.some(prefix => key.startsWith(prefix)));
+
+  expect(unusedKeys).toEqual([]);
 });

@@ -3,14 +3,14 @@ delete Intl.PluralRules;
 const { applyDeviceLanguage, createI18n } = require('./createI18n');
 
 test.each([
-  [0, 'لا مشاريع'],
-  [1, 'مشروع واحد'],
-  [2, 'مشروعان'],
-  [3, '3 مشاريع'],
-  [11, '11 مشروعًا'],
-  [100, '100 مشروع'],
+  [0, 'لا توقيعات'],
+  [1, 'توقيع واحد'],
+  [2, 'توقيعان'],
+  [3, '3 توقيعات'],
+  [11, '11 توقيعًا'],
+  [100, '100 توقيع'],
 ])('Arabic has its own plural form for %i', (count, expectedText) => {
-  expect(createI18n('ar-SA').t('common.counts.projects', { count })).toBe(
+  expect(createI18n('ar-SA').t('common.counts.signatures', { count })).toBe(
     expectedText,
   );
 });

@@ -42,7 +42,7 @@ function renderOverview(data: ProjectReportData, locale: ReportLocale): Html[] {
       },
       ...listPartyFacts(data, locale),
       {
-        label: t('reports.lastVisit'),
+        label: t('projects.detail.lastVisit'),
         value: lastVisit
           ? formatSiteTime(getStartTime(lastVisit), 'date', language)
           : null,
@@ -70,10 +70,10 @@ function renderOpenIssue(issue: OpenIssue, locale: ReportLocale): Html {
       label,
       note,
       isFixed: false,
-      status: t('reports.issue.openSince', { number: firstVisitNumber }),
+      status: t('common.issue.openSince', { number: firstVisitNumber }),
       detail:
         latestVisitNumber > firstVisitNumber
-          ? t('reports.issue.lastSeen', { number: latestVisitNumber })
+          ? t('common.issue.lastRecorded', { number: latestVisitNumber })
           : null,
     },
     locale,
@@ -115,12 +115,12 @@ export function renderProjectReport(
   return [
     renderOverview(data, context),
     renderTextSection(t('reports.description'), project.description, context),
-    renderSection(t('reports.people'), personRows),
+    renderSection(t('common.tabs.people'), personRows),
     renderSection(
-      t('reports.openIssues'),
+      t('projects.issues.title'),
       openIssues.map(issue => renderOpenIssue(issue, context)),
     ),
-    renderSection(t('reports.visits'), renderVisitCards(data, context)),
+    renderSection(t('projects.detail.visits'), renderVisitCards(data, context)),
     visits.length === 0 && renderNotice(t('reports.emptyProject')),
   ];
 }

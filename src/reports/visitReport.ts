@@ -54,7 +54,7 @@ function formatIssueStatus(
   }
   return firstVisitNumber === visit.number
     ? t('reports.issue.new')
-    : t('reports.issue.openSince', { number: firstVisitNumber });
+    : t('common.issue.openSince', { number: firstVisitNumber });
 }
 
 /** Open issues come before fixed ones. */
@@ -103,7 +103,7 @@ function renderEntryCells(
   ];
   const issueLabel = done
     ? html`<b class="success">${t('reports.issue.fixed')}</b>`
-    : html`<b class="danger">${t('reports.issue.open')}</b>`;
+    : html`<b class="danger">${t('common.issue.label')}</b>`;
   return html`${done ? TICKED_ICON : UNTICKED_ICON}
     <div class="grow"><bdi>${label}</bdi>${findings}</div>
     <p class="aside detail">
@@ -140,7 +140,7 @@ function renderOverview(
       },
       ...listPartyFacts(data, locale),
       {
-        label: t('reports.checklist'),
+        label: t('visits.checklist.title'),
         value:
           visit.itemCount > 0
             ? t('common.checklistProgress', {
@@ -171,14 +171,14 @@ export function renderVisitReport(
     renderOverview(data, context),
     isEmpty && renderNotice(t('reports.emptyVisit')),
     renderIssues(data, context),
-    renderSection(t('reports.checklist'), checklistRows),
-    renderTextSection(t('reports.notes'), visit.notes, context),
+    renderSection(t('visits.checklist.title'), checklistRows),
+    renderTextSection(t('visits.notes.label'), visit.notes, context),
     renderSection(
-      t('reports.photos'),
+      t('visits.photos.title'),
       renderPhotoRows(numberPhotos(photos), context),
     ),
     renderSection(
-      t('reports.attendees'),
+      t('signatures.attendees'),
       renderSignatureRows(attendances, context),
     ),
   ];

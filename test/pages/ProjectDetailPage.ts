@@ -60,6 +60,6 @@ export class ProjectDetailPage extends Page {
   }
 
   shareReport() {
-    return this.press(this.t('projects.detail.shareReport'));
+    return this.press(this.t('reports.share'));
   }
 }

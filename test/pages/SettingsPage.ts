@@ -21,7 +21,7 @@ export class SettingsPage extends Page {
   }
 
   async openVisitTypes(PageClass) {
-    await this.press(new RegExp(this.t('settings.visitTypes')));
+    await this.press(new RegExp(this.t('visitTypes.title')));
     return this.open(PageClass);
   }
 

@@ -42,9 +42,9 @@ export class VisitPage extends Page {
   }
 
   async submitNewItem(label) {
-    const fieldLabel = this.t('visits.checklist.newItem');
+    const fieldLabel = this.t('visitTypes.items.newItem');
     if (!screen.queryByLabelText(fieldLabel)) {
-      await this.press(this.t('visits.checklist.addItem'));
+      await this.press(this.t('visitTypes.items.add'));
     }
     await this.fill(fieldLabel, label);
     const field = await this.findField(fieldLabel);
@@ -126,7 +126,7 @@ export class VisitPage extends Page {
   }
 
   shareReport() {
-    return this.press(this.t('visits.shareReport'));
+    return this.press(this.t('reports.share'));
   }
 
   /** In the open date sheet. `mode` is 'date' with text such as 2027-01-09, or 'time' with 14:30. */

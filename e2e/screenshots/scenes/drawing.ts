@@ -38,7 +38,11 @@ export const DRAWING_SCENES: Scenes = {
     statements: [
       `UPDATE photos SET original_path = 'photos/missing.jpg', marked_path = 'photos/missing-marked.jpg' WHERE id = '${VISIT_ID}-photo-0'`,
     ],
-    steps: [...TO_VISIT, openMarkedPhoto, expectText('photos.missing')],
+    steps: [
+      ...TO_VISIT,
+      openMarkedPhoto,
+      expectText('photos.imageStatus.missing'),
+    ],
   },
   'markup-marks-lost': {
     statements: [
@@ -85,8 +89,8 @@ export const DRAWING_SCENES: Scenes = {
   },
   'signature-location-denied': {
     query: { location: 'denied' },
-    steps: [...TO_SIGNATURE, expectText('signatures.locationDenied')],
-    scrollTo: 'signatures.locationDenied',
+    steps: [...TO_SIGNATURE, expectText('projects.location.denied')],
+    scrollTo: 'projects.location.denied',
   },
   'signature-directory': {
     steps: [...TO_SIGNATURE, tap('signatures.directory'), expectModal],

@@ -53,7 +53,7 @@ export const PEOPLE_SCENES: Scenes = {
   }),
 
   person: { steps: TO_PERSON },
-  'person-projects': { steps: TO_PERSON, scrollTo: 'people.form.projects' },
+  'person-projects': { steps: TO_PERSON, scrollTo: 'common.tabs.projects' },
   'person-new-invalid': {
     steps: [
       ...TO_PEOPLE,

@@ -133,7 +133,7 @@ export const PROJECT_SCENES: Scenes = {
     steps: [
       ...TO_PROJECT,
       openIssues,
-      tap(t => t('projects.issues.latestVisit', { number: 12 })),
+      tap(t => t('common.issue.lastRecorded', { number: 12 })),
       expectText('signatures.attendees'),
       ({ page }) => page.getByRole('checkbox').last().click(),
       tapBack,

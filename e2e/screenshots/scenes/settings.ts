@@ -12,7 +12,7 @@ import {
 } from '../steps';
 import { createFallbackScenes, EMPTY, TO_PROJECTS, TO_SETTINGS } from './paths';
 
-const TO_TYPES = [...TO_SETTINGS, tapRow('settings.visitTypes')];
+const TO_TYPES = [...TO_SETTINGS, tapRow('visitTypes.title')];
 const TO_TYPE = [
   ...TO_TYPES,
   // A template of the same name is listed below it.

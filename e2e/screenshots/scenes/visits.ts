@@ -41,7 +41,7 @@ const TO_FAILED_PHOTO = [
   expectText('visits.photos.unreadable'),
 ];
 const tickIssue = tap(FLANGE_LABEL, 'checkbox');
-const shareReport = tap('visits.shareReport');
+const shareReport = tap('reports.share');
 
 export const VISIT_SCENES: Scenes = {
   visit: { steps: TO_VISIT },
@@ -59,8 +59,8 @@ export const VISIT_SCENES: Scenes = {
   'visit-new-item': {
     steps: [
       ...TO_VISIT,
-      tap('visits.checklist.addItem'),
-      fillField('visits.checklist.newItem', 'PRV-2'),
+      tap('visitTypes.items.add'),
+      fillField('visitTypes.items.newItem', 'PRV-2'),
     ],
   },
   'visit-not-saved': {

@@ -48,7 +48,7 @@ export function AddItemRow({
           {icon}
           <AppTextInput
             autoFocus={isEditing}
-            label={t('visits.checklist.newItem')}
+            label={t('visitTypes.items.newItem')}
             placeholder={t('visits.checklist.newItemPlaceholder')}
             accessibilityHint={error}
             value={value}
@@ -71,13 +71,13 @@ export function AddItemRow({
         </View>
       ) : (
         <Touchable
-          aria-label={t('visits.checklist.addItem')}
+          aria-label={t('visitTypes.items.add')}
           onPress={() => setIsEditing(true)}
           style={styles.line}
         >
           {icon}
           <AppText variant="label" tone="primary">
-            {t('visits.checklist.addItem')}
+            {t('visitTypes.items.add')}
           </AppText>
         </Touchable>
       )}

@@ -97,7 +97,7 @@ export function ChecklistRow({
                   tone={issueTone}
                   label={t(
                     issue.isOpen
-                      ? 'visits.issue.openSince'
+                      ? 'common.issue.openSince'
                       : 'visits.issue.fixedIn',
                     {
                       number: issue.visitNumber,

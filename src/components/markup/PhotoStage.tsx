@@ -30,7 +30,7 @@ export function PhotoStage({ photoImage, ...canvasProps }: PhotoStageProps) {
         <EmptyState
           icon="image-outline"
           tone="warning"
-          title={t(`photos.${photoImage.status}`)}
+          title={t(`photos.imageStatus.${photoImage.status}`)}
           message={t('photos.restoreHint')}
         />
       );

@@ -54,7 +54,7 @@ export function LinkedPersonSheet({
           onPress: onEditRole,
         },
         {
-          label: t('people.section.editPerson'),
+          label: t('people.form.editTitle'),
           icon: 'person-outline',
           onPress: onEditPerson,
         },

@@ -21,7 +21,7 @@ export function PersonProjects({
   return (
     <View style={layout.stack}>
       <SectionHeader
-        title={t('people.form.projects')}
+        title={t('common.tabs.projects')}
         detail={projects.length || undefined}
       />
       {projects.length === 0 ? (

@@ -26,7 +26,7 @@ export const OpenIssueCard = memo(function OpenIssueCardContent({
     <Badge
       tone="danger"
       icon="flag"
-      label={t('projects.issues.openSince', { number: firstVisitNumber })}
+      label={t('common.issue.openSince', { number: firstVisitNumber })}
     />
   );
 
@@ -60,7 +60,7 @@ export const OpenIssueCard = memo(function OpenIssueCardContent({
       <WrappingRow start={sinceBadge}>
         {latestVisitNumber !== firstVisitNumber && (
           <AppText variant="caption" tone="muted">
-            {t('projects.issues.latestVisit', { number: latestVisitNumber })}
+            {t('common.issue.lastRecorded', { number: latestVisitNumber })}
           </AppText>
         )}
       </WrappingRow>

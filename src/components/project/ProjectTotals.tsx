@@ -18,7 +18,7 @@ export function ProjectTotals({ project, now }: ProjectTotalsProps) {
   const lastVisitTime = getLastVisitTime(project);
   const totals = [
     { label: t('projects.detail.visits'), value: project.visitCount },
-    { label: t('projects.detail.photos'), value: project.photoCount },
+    { label: t('visits.photos.title'), value: project.photoCount },
     {
       label: t('projects.detail.lastVisit'),
       value: lastVisitTime

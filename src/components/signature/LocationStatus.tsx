@@ -41,7 +41,7 @@ export function LocationStatus({ state, onOpenSettings }: LocationStatusProps) {
         <View style={[layout.row, styles.denied]}>
           <View style={layout.fill}>
             <IconText icon="location-outline" tone="warning">
-              {t('signatures.locationDenied')}
+              {t('projects.location.denied')}
             </IconText>
           </View>
           <Button

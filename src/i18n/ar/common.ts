@@ -29,12 +29,6 @@ export const common = {
   yesterday: 'أمس',
   list: { separator: ' و', last: '{{items}} و{{lastItem}}' },
   counts: {
-    projects_zero: 'لا مشاريع',
-    projects_one: 'مشروع واحد',
-    projects_two: 'مشروعان',
-    projects_few: '{{count}} مشاريع',
-    projects_many: '{{count}} مشروعًا',
-    projects_other: '{{count}} مشروع',
     visits_zero: 'لا زيارات',
     visits_one: 'زيارة واحدة',
     visits_two: 'زيارتان',
@@ -90,6 +84,12 @@ export const common = {
     back: 'الرجوع',
   },
   media: { missing: 'الملف مفقود', unreadable: 'تعذّر العرض' },
+  issue: {
+    label: 'مشكلة',
+    openSince: 'مفتوحة منذ الزيارة {{number}}',
+    lastRecorded: 'سُجّلت آخر مرة في الزيارة {{number}}',
+  },
+  changeNotSaved: 'لم يُحفظ هذا التعديل. {{cause}}',
   textNotSaved: 'لم يُحفظ النص بعد. {{cause}}',
   capture: {
     recovered: 'أُغلق التطبيق أثناء التصوير، واستُعيدت صورتك.',

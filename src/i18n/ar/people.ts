@@ -31,7 +31,6 @@ export const people = {
     notes: 'الملاحظات',
     saveAndLink: 'حفظ وربط',
     added: 'تمت إضافة {{name}}.',
-    projects: 'المشاريع',
     noProjects: 'لا توجد مشاريع مرتبطة. افتح المشروع واضغط «ربط شخص».',
   },
   delete: {
@@ -67,10 +66,8 @@ export const people = {
     edit: 'تعديل الصفة',
   },
   section: {
-    title: 'الأشخاص',
     emptyTitle: 'لم يُربط أحد بعد',
     emptyMessage: 'اربط العميل والمقاولين لتتصل بهم من هنا.',
-    editPerson: 'تعديل بيانات الشخص',
   },
   link: {
     title: 'ربط شخص',

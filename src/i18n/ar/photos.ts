@@ -9,8 +9,10 @@ export const photos = {
   colors: { red: 'أحمر', yellow: 'أصفر', blue: 'أزرق' },
   caption: 'وصف الصورة',
   captionPlaceholder: 'أضف وصفًا للصورة',
-  missing: 'هذه الصورة مفقودة',
-  unreadable: 'تعذّر فتح هذه الصورة',
+  imageStatus: {
+    missing: 'هذه الصورة مفقودة',
+    unreadable: 'تعذّر فتح هذه الصورة',
+  },
   restoreHint:
     'قد تجدها في نسخة احتياطية سابقة. يمكنك تعديل الوصف أو حذف الصورة.',
   marksLost:

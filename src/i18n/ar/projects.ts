@@ -18,7 +18,6 @@ export const projects = {
     emptyMessage:
       'أضف مشروعًا، ثم وثّق كل زيارة له بقائمة تحقق وصور وتوقيعات. يبقى كل ذلك على هذا الهاتف.',
     create: 'إنشاء مشروع',
-    importBackup: 'استيراد نسخة احتياطية',
     noResults: 'لا توجد مشاريع مطابقة',
     noResultsMessage: 'تحقق من الاسم أو الرمز، أو تصفّح كل المشاريع.',
     noneWithStatus: 'لا يوجد مشروع بهذه الحالة.',
@@ -27,7 +26,6 @@ export const projects = {
     showAll: 'عرض كل المشاريع',
   },
   form: {
-    newTitle: 'مشروع جديد',
     editTitle: 'تعديل المشروع',
     name: 'الاسم',
     code: 'الرمز',
@@ -68,12 +66,10 @@ export const projects = {
     showMore: 'عرض المزيد',
     showLess: 'عرض أقل',
     visits: 'الزيارات',
-    photos: 'الصور',
     lastVisit: 'آخر زيارة',
     noLastVisit: 'لا توجد',
     sinceVisit: 'منذ الزيارة {{number}}',
     newVisit: 'زيارة جديدة',
-    shareReport: 'مشاركة التقرير',
   },
   timeline: {
     emptyMessage:
@@ -88,8 +84,6 @@ export const projects = {
   },
   issues: {
     title: 'المشكلات المفتوحة',
-    openSince: 'مفتوحة منذ الزيارة {{number}}',
-    latestVisit: 'سُجّلت آخر مرة في الزيارة {{number}}',
     hint: 'عند معالجة المشكلة، ضع علامة الإنجاز على بندها في الزيارة.',
     emptyTitle: 'لا توجد مشكلات مفتوحة',
     emptyMessage: 'سجّل مشكلة على أي بند أثناء الزيارة، فتبقى هنا إلى أن تُعالج.',

@@ -1,6 +1,5 @@
 export const settings = {
   visits: 'الزيارات',
-  visitTypes: 'أنواع الزيارات',
   visitTypesHint: 'قوائم التحقق التي تبدأ بها الزيارات',
   typeCount_zero: 'لا أنواع',
   typeCount_one: 'نوع واحد',
@@ -25,7 +24,6 @@ export const settings = {
   daysUnit_many: 'يومًا',
   daysUnit_other: 'يوم',
   notifications: 'الإشعارات',
-  notSaved: 'لم يُحفظ هذا التغيير. {{cause}}',
   permission: {
     denied: 'الإشعارات غير مفعّلة في إعدادات الهاتف',
     bannerOnly: 'تظهر التذكيرات في شريط أعلى قائمة المشاريع فقط.',

@@ -1,5 +1,4 @@
 export const signatures = {
-  title: 'إضافة حاضر',
   directory: 'الدليل',
   name: 'الاسم',
   role: 'الصفة',
@@ -9,7 +8,6 @@ export const signatures = {
   signAbove: 'وقّع فوق الخط',
   locating: 'جارٍ تحديد موقعك…',
   locationUnavailable: 'تعذّر تحديد موقعك. يمكنك التوقيع من دونه.',
-  locationDenied: 'إذن الموقع غير مفعّل',
   added: 'تم حفظ التوقيع',
   notSaved: 'لم يُحفظ التوقيع بعد. {{cause}}',
   discard: 'لم يُضف هذا الحاضر إلى الزيارة بعد.',

@@ -3,7 +3,6 @@ export const visitTypes = {
   newType: 'نوع زيارة جديد',
   noItems: 'بلا بنود',
   newVisit: {
-    title: 'زيارة جديدة',
     carryOver_zero: 'لا مشكلات مفتوحة للترحيل',
     carryOver_one: 'ترحيل مشكلة واحدة مفتوحة',
     carryOver_two: 'ترحيل مشكلتين مفتوحتين',
@@ -69,7 +68,6 @@ export const visitTypes = {
   checklistEdit: {
     title: 'تعديل قائمة التحقق',
     empty: 'لا توجد بنود في هذه الزيارة. أضف البند الأول أدناه.',
-    notSaved: 'لم يُحفظ هذا التعديل. {{cause}}',
     removeTitle: 'هل تريد إزالة «{{label}}»؟',
     issueDisappears: 'هذه المشكلة مسجلة هنا فقط، وستختفي من المشروع.',
     issueReopens: 'عولجت هذه المشكلة في هذه الزيارة فقط، وستعود مفتوحة.',
@@ -82,8 +80,6 @@ export const visitTypes = {
     photosStay_many: 'تبقى صور البند ({{count}}) في الزيارة.',
     photosStay_other: 'تبقى صور البند ({{count}}) في الزيارة.',
     isDone: 'مكتمل',
-    hasIssue: 'مشكلة',
-    notAdded: 'لم يُضف البند الذي كتبته. كل ما عداه محفوظ.',
     hasNote: 'ملاحظة',
   },
   templates: {

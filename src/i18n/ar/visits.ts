@@ -1,6 +1,5 @@
 export const visits = {
   title: 'الزيارة',
-  shareReport: 'مشاركة التقرير',
   moreActions: 'إجراءات أخرى',
   camera: 'الكاميرا',
   gallery: 'المعرض',
@@ -25,8 +24,6 @@ export const visits = {
     title: 'قائمة التحقق',
     progress: 'نسبة إنجاز قائمة التحقق',
     empty: 'لا توجد بنود بعد. أضف ما ستفحصه في هذه الزيارة.',
-    addItem: 'إضافة بند',
-    newItem: 'بند جديد',
     newItemPlaceholder: 'ما المطلوب فحصه؟',
     changeNotSaved: 'لم يُحفظ تعديل البند «{{label}}». {{cause}}',
   },
@@ -36,7 +33,6 @@ export const visits = {
     note: 'ملاحظة: {{label}}',
     notePlaceholder: 'اكتب ما لاحظته',
     takePhoto: 'التقاط صورة: {{label}}',
-    openSince: 'مفتوحة منذ الزيارة {{number}}',
     fixedIn: 'عولجت في الزيارة {{number}}',
   },
   photos: {

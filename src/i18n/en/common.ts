@@ -29,8 +29,6 @@ export const common = {
   yesterday: 'Yesterday',
   list: { separator: ', ', last: '{{items}} and {{lastItem}}' },
   counts: {
-    projects_one: '{{count}} project',
-    projects_other: '{{count}} projects',
     visits_one: '{{count}} visit',
     visits_other: '{{count}} visits',
     photos_one: '{{count}} photo',
@@ -58,6 +56,12 @@ export const common = {
     back: 'Go back',
   },
   media: { missing: 'File missing', unreadable: 'No preview' },
+  issue: {
+    label: 'Issue',
+    openSince: 'Open since visit {{number}}',
+    lastRecorded: 'Last recorded in visit {{number}}',
+  },
+  changeNotSaved: 'This change was not saved. {{cause}}',
   textNotSaved: 'Your text is not saved yet. {{cause}}',
   capture: {
     recovered: 'Jawla closed while the camera was open. Your photo is safe.',

@@ -31,7 +31,6 @@ export const people = {
     notes: 'Notes',
     saveAndLink: 'Save and link',
     added: '{{name}} was added.',
-    projects: 'Projects',
     noProjects: 'Not linked to a project. Open a project and tap Link person.',
   },
   delete: {
@@ -65,10 +64,8 @@ export const people = {
     edit: 'Edit role',
   },
   section: {
-    title: 'People',
     emptyTitle: 'No people linked yet',
     emptyMessage: 'Keep the client and contractors one tap away.',
-    editPerson: 'Edit person',
   },
   link: {
     title: 'Link person',

@@ -9,8 +9,10 @@ export const photos = {
   colors: { red: 'Red', yellow: 'Yellow', blue: 'Blue' },
   caption: 'Caption',
   captionPlaceholder: 'Add a caption',
-  missing: 'This image is missing',
-  unreadable: 'This image cannot be opened',
+  imageStatus: {
+    missing: 'This image is missing',
+    unreadable: 'This image cannot be opened',
+  },
   restoreHint:
     'An earlier backup may still have it. You can edit the caption or delete the photo.',
   marksLost:

@@ -14,7 +14,6 @@ export const projects = {
     emptyMessage:
       'Add a project, then record every visit to it with a checklist, photos and signatures. It all stays on this phone.',
     create: 'Create project',
-    importBackup: 'Import backup',
     noResults: 'No matching projects',
     noResultsMessage: 'Check the name or code, or look through all projects.',
     noneWithStatus: 'No project has this status.',
@@ -23,7 +22,6 @@ export const projects = {
     showAll: 'Show all projects',
   },
   form: {
-    newTitle: 'New project',
     editTitle: 'Edit project',
     name: 'Name',
     code: 'Code',
@@ -65,12 +63,10 @@ export const projects = {
     showMore: 'Show more',
     showLess: 'Show less',
     visits: 'Visits',
-    photos: 'Photos',
     lastVisit: 'Last visit',
     noLastVisit: 'None',
     sinceVisit: 'since visit {{number}}',
     newVisit: 'New visit',
-    shareReport: 'Share report',
   },
   timeline: {
     emptyMessage:
@@ -81,8 +77,6 @@ export const projects = {
   },
   issues: {
     title: 'Open issues',
-    openSince: 'Open since visit {{number}}',
-    latestVisit: 'Last recorded in visit {{number}}',
     hint: 'Once an issue is fixed, tick its item in a visit.',
     emptyTitle: 'No open issues',
     emptyMessage:

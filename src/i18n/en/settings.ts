@@ -1,6 +1,5 @@
 export const settings = {
   visits: 'Visits',
-  visitTypes: 'Visit Types',
   visitTypesHint: 'The checklists that visits start with',
   typeCount_one: '{{count}} type',
   typeCount_other: '{{count}} types',
@@ -17,7 +16,6 @@ export const settings = {
   daysUnit_one: 'day',
   daysUnit_other: 'days',
   notifications: 'Notifications',
-  notSaved: 'This change was not saved. {{cause}}',
   permission: {
     denied: 'Notifications are off in your phone’s settings',
     bannerOnly: 'Reminders show only as a banner on the Projects tab.',

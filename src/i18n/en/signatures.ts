@@ -1,5 +1,4 @@
 export const signatures = {
-  title: 'Add attendee',
   directory: 'Directory',
   name: 'Name',
   role: 'Role',
@@ -9,7 +8,6 @@ export const signatures = {
   signAbove: 'Sign above',
   locating: 'Finding your location…',
   locationUnavailable: 'No location signal. You can still sign.',
-  locationDenied: 'Location access is off',
   added: 'Attendee added',
   notSaved: 'The signature is not saved yet. {{cause}}',
   discard: 'This attendee has not been added to the visit.',

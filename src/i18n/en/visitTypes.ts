@@ -3,7 +3,6 @@ export const visitTypes = {
   newType: 'New visit type',
   noItems: 'No checklist items',
   newVisit: {
-    title: 'New visit',
     carryOver_one: 'Carry over {{count}} open issue',
     carryOver_other: 'Carry over {{count}} open issues',
     lastUsed: 'last used',
@@ -60,7 +59,6 @@ export const visitTypes = {
   checklistEdit: {
     title: 'Edit checklist',
     empty: 'This visit has no checklist items. Add the first one below.',
-    notSaved: 'That change was not saved. {{cause}}',
     removeTitle: 'Remove “{{label}}”?',
     issueDisappears:
       'This issue is recorded only here, so it will disappear from the project.',
@@ -71,9 +69,6 @@ export const visitTypes = {
     photosStay_one: 'Its photo stays in the visit.',
     photosStay_other: 'Its {{count}} photos stay in the visit.',
     isDone: 'Done',
-    hasIssue: 'Issue',
-    notAdded:
-      'The item that you typed has not been added. Everything else is saved.',
     hasNote: 'Note',
   },
   templates: {

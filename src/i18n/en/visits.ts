@@ -1,6 +1,5 @@
 export const visits = {
   title: 'Visit',
-  shareReport: 'Share report',
   moreActions: 'More actions',
   camera: 'Camera',
   gallery: 'Gallery',
@@ -25,8 +24,6 @@ export const visits = {
     title: 'Checklist',
     progress: 'Checklist progress',
     empty: 'No items yet. Add what you are checking on this visit.',
-    addItem: 'Add item',
-    newItem: 'New item',
     newItemPlaceholder: 'What needs checking?',
     changeNotSaved: 'Your change to “{{label}}” was not saved. {{cause}}',
   },
@@ -36,7 +33,6 @@ export const visits = {
     note: 'Note: {{label}}',
     notePlaceholder: 'Describe what you found',
     takePhoto: 'Take photo: {{label}}',
-    openSince: 'Open since visit {{number}}',
     fixedIn: 'Fixed in visit {{number}}',
   },
   photos: {

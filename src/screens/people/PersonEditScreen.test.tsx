@@ -136,7 +136,7 @@ describe('projects', () => {
     await form.fillFields({ company: 'Wadi Foods' });
     await form.press('Cold Store');
     const project = await form.open(ProjectPeoplePage);
-    await project.chooseAction(noura.name, 'people.section.editPerson');
+    await project.chooseAction(noura.name, 'people.form.editTitle');
     await form.fillFields({ phone: '055 765 4321' });
     await form.save();
 

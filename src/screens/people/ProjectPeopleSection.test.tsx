@@ -197,7 +197,7 @@ describe('Link person', () => {
 
 test('the project card shows the edited company of its client', async () => {
   const { page } = await openProject([noura]);
-  await page.chooseAction(noura.name, 'people.section.editPerson');
+  await page.chooseAction(noura.name, 'people.form.editTitle');
   await page.fill('Company', 'Wadi Foods');
   await page.press('Save');
   await page.waitUntilShown();

@@ -56,7 +56,7 @@ export function ProjectPeopleSection({ projectId }: { projectId: string }) {
     <View>
       <View style={layout.stack}>
         <SectionHeader
-          title={t('people.section.title')}
+          title={t('common.tabs.people')}
           action={{
             label: t('people.link.title'),
             onPress: () => navigation.navigate('LinkPerson', { projectId }),

@@ -75,7 +75,7 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
         <Button
           variant="secondary"
           icon="share-outline"
-          label={t('projects.detail.shareReport')}
+          label={t('reports.share')}
           onPress={shareReport}
         />
       </Footer>

@@ -29,9 +29,7 @@ export function ProjectEditScreen({ route }: ScreenProps<'ProjectEdit'>) {
   return (
     <Screen>
       <StackHeader
-        title={t(
-          projectId ? 'projects.form.editTitle' : 'projects.form.newTitle',
-        )}
+        title={t(projectId ? 'projects.form.editTitle' : 'projects.list.add')}
         onBack={navigation.goBack}
       />
       {projectId ? (

@@ -72,7 +72,7 @@ export function ProjectsScreen() {
           />
           <Button
             variant="secondary"
-            label={t('projects.list.importBackup')}
+            label={t('backup.import.action')}
             busy={isPicking}
             onPress={startImport}
           />

@@ -41,7 +41,7 @@ export function RemindersSection({ settings }: { settings: Settings }) {
       </ListGroup>
       {update.error && (
         <InlineError
-          message={t('settings.notSaved', {
+          message={t('common.changeNotSaved', {
             cause: describeError(update.error, t),
           })}
         />

@@ -28,7 +28,7 @@ function VisitsSection({ settings }: { settings: Settings }) {
     <ListGroup title={t('settings.visits')}>
       <ListRow
         icon="clipboard-outline"
-        title={t('settings.visitTypes')}
+        title={t('visitTypes.title')}
         subtitle={typeCountText}
         onPress={() => navigation.navigate('VisitTypes')}
       />

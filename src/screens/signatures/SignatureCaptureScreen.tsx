@@ -52,7 +52,7 @@ export function SignatureCaptureScreen({
   return (
     <Screen>
       <StackHeader
-        title={t('signatures.title')}
+        title={t('visits.addAttendee')}
         subtitle={
           data && (
             <VisitReference projectName={data.projectName} visit={data.visit} />

@@ -86,7 +86,7 @@ export function NewVisitSheet({
 
   return (
     <Sheet
-      title={t('visitTypes.newVisit.title')}
+      title={t('projects.detail.newVisit')}
       visible={visible}
       onClose={closeUnlessChosen}
       onClosed={handleClosed}

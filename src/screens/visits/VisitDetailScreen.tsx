@@ -57,7 +57,7 @@ function LoadedVisit({ detail }: { detail: VisitDetail }) {
             <Button
               variant="secondary"
               icon="share-outline"
-              label={t('visits.shareReport')}
+              label={t('reports.share')}
               onPress={shareReport}
             />
           </View>

@@ -87,7 +87,7 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
           <>
             <IconButton
               icon="share-outline"
-              label={t('visits.shareReport')}
+              label={t('reports.share')}
               onPress={onShare}
             />
             <IconButton

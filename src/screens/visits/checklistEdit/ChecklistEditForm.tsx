@@ -87,7 +87,7 @@ export function ChecklistEditForm({
       <RemoveItemDialog {...removal.dialog} />
       <DiscardDialog
         {...leaveGuard.dialog}
-        message={t('visitTypes.checklistEdit.notAdded')}
+        message={t('visits.unstoredText.newItem')}
       />
     </>
   );

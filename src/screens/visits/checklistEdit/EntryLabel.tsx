@@ -11,7 +11,7 @@ export function EntryLabel({ entry }: { entry: EditableEntry }) {
       {...useAutosavedLabel(entry)}
       detail={joinDetails([
         entry.done && t('visitTypes.checklistEdit.isDone'),
-        entry.issueId && t('visitTypes.checklistEdit.hasIssue'),
+        entry.issueId && t('common.issue.label'),
         entry.note && t('visitTypes.checklistEdit.hasNote'),
         entry.photoCount > 0 &&
           t('common.counts.photos', { count: entry.photoCount }),

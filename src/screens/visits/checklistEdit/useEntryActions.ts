@@ -17,7 +17,7 @@ function useFailureSnackbar() {
   return useCallback(
     (error: unknown) => {
       showSnackbar({
-        message: t('visitTypes.checklistEdit.notSaved', {
+        message: t('common.changeNotSaved', {
           cause: describeError(error, t),
         }),
       });
