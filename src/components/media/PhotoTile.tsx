@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Photo } from '../../domain/entities';
 import { getDisplayPath } from '../../domain/visitRules';
+import { useMediaUri } from '../../hooks/useMediaUri';
 import { fixedColors } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
@@ -27,18 +28,22 @@ export function PhotoTile({
 }: PhotoTileProps) {
   const { t } = useTranslation();
   const isMarked = photo.markedPath !== null;
+  const mediaPath = getDisplayPath(photo);
+  const { status } = useMediaUri(mediaPath, 'thumbnail');
+  const name = t(
+    isMarked ? 'visits.photos.markedPhoto' : 'common.photoNumber',
+    { number },
+  );
+  const hasImage = status === 'ready' || status === 'loading';
   return (
     <Touchable
-      aria-label={t(
-        isMarked ? 'visits.photos.markedPhoto' : 'common.photoNumber',
-        { number },
-      )}
+      aria-label={hasImage ? name : `${name}. ${t(`common.media.${status}`)}`}
       accessibilityHint={photo.caption ?? undefined}
       onPress={onPress}
       style={layout.fill}
     >
       <MediaImage
-        mediaPath={getDisplayPath(photo)}
+        mediaPath={mediaPath}
         size="thumbnail"
         compact={compact}
         style={StyleSheet.absoluteFill}
