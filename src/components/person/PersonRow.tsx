@@ -42,7 +42,7 @@ export const PersonRow = memo(function PersonRowContent({
       <ListRow
         title={name}
         subtitle={detailLines.filter(Boolean).join('\n')}
-        numberOfLines={3}
+        numberOfLines={hasBadge ? 3 : 5}
         leading={<Avatar name={name} />}
         accessory={
           hasBadge && (

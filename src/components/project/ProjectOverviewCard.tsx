@@ -5,6 +5,7 @@ import type { ProjectOverview } from '../../domain/summaries';
 import { formatLocation } from '../../i18n/formatText';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
+import { useFontScale } from '../../theme/useFontScale';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,6 +19,8 @@ import { WrappingRow } from './WrappingRow';
 
 /** The one-line header may cut a longer name, so the card repeats it in full. */
 const HEADER_NAME_LENGTH = 26;
+/** Fits the icon and the coordinates. With less room, the button moves to a second line. */
+const MIN_LOCATION_WIDTH = 158;
 
 interface ProjectOverviewCardProps {
   project: ProjectOverview;
@@ -35,6 +38,8 @@ export function ProjectOverviewCard({
   const coordinates = lat === null || lng === null ? null : { lat, lng };
   const showsName = !clientName || name.length > HEADER_NAME_LENGTH;
 
+  const flexBasis = MIN_LOCATION_WIDTH * useFontScale();
+
   const names = (
     <View style={layout.fill}>
       {showsName && <UserText variant="subheading">{name}</UserText>}
@@ -50,7 +55,7 @@ export function ProjectOverviewCard({
   );
 
   const location = (
-    <View style={[layout.row, styles.location]}>
+    <View style={[layout.row, styles.location, { flexBasis }]}>
       <Icon name="location-outline" tone="muted" />
       <View style={layout.shrink}>
         {addressText ? (
@@ -91,6 +96,5 @@ export function ProjectOverviewCard({
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   card: { gap: spacing.sm },
-  // The address wraps within this share before it pushes the button to a second line.
-  location: { flexGrow: 1, flexBasis: '58%' },
+  location: { flexGrow: 1, flexShrink: 1 },
 });

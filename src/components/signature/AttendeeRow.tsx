@@ -10,10 +10,14 @@ import { fixedColors } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layout } from '../../theme/layout';
 import { radii, spacing } from '../../theme/tokens';
+import { useScaledWidth } from '../../theme/useScaledWidth';
 import { MediaImage } from '../media/MediaImage';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { UserText } from '../ui/UserText';
+
+/** Below this scaled width, the coordinates would break in two beside the time. */
+const MIN_INLINE_WIDTH = 385;
 
 interface AttendeeRowProps {
   attendance: Attendance;
@@ -33,6 +37,11 @@ export const AttendeeRow = memo(function AttendeeRowView({
   const { name, role, company, signedAt, utcOffsetMinutes } = attendance;
   const time = { at: signedAt, utcOffsetMinutes };
   const isVisitDay = countDaysAgo(time, new Date(visitStartedAt)) === 0;
+  const isInline = useScaledWidth() >= MIN_INLINE_WIDTH;
+  const facts = [
+    formatSiteTime(time, isVisitDay ? 'time' : 'dateTime', language),
+    formatLocation(attendance, t),
+  ];
   const affiliation = joinDetails([role, company]);
 
   return (
@@ -47,10 +56,7 @@ export const AttendeeRow = memo(function AttendeeRowView({
           </AppText>
         )}
         <AppText variant="caption" tone="muted">
-          {joinDetails([
-            formatSiteTime(time, isVisitDay ? 'time' : 'dateTime', language),
-            formatLocation(attendance, t),
-          ])}
+          {isInline ? joinDetails(facts) : facts.join('\n')}
         </AppText>
       </View>
       <MediaImage
