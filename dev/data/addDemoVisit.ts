@@ -82,7 +82,7 @@ function addChecklist(
   visit: Visit,
   type: DemoVisitType,
 ) {
-  const { records, translate } = context;
+  const { records, translate, clock } = context;
   const issue = findIssue(project, visit.number);
   const labels = new Set(issue ? [...type.labels, issue.label] : type.labels);
   const isUnfinished =
@@ -99,7 +99,9 @@ function addChecklist(
       visitId: visit.id,
       label: translate(label),
       done,
-      doneAt: done ? visit.updatedAt : null,
+      doneAt: done
+        ? getTimeInVisit(clock, visit.startedAt, 4 + sortOrder * 9)
+        : null,
       sortOrder,
       issueId: itemIssue
         ? `${project.code}-issue-${itemIssue.firstVisitNumber}`
@@ -138,7 +140,7 @@ function addPhoto(
     checklistItemId,
     originalPath,
     markedPath,
-    caption: index % 4 === 3 ? null : translate(CAPTIONS[sceneName]),
+    caption: index === 5 ? null : translate(CAPTIONS[sceneName]),
     takenAt: getTimeInVisit(clock, visit.startedAt, 10 + index * 7),
     width: scene.width * pictureScale,
     height: scene.height * pictureScale,
