@@ -25,26 +25,34 @@ const CONTROL_SELECTOR = [
 
 /** Asserts WCAG AA, and that every visible control has a role, a name and a 44 px target. */
 export async function checkAccessibility(page: Page): Promise<void> {
-  if (!(await page.evaluate(() => 'axe' in window))) {
-    await page.evaluate(axeSource);
-  }
   const problems = [
-    ...(await findWcagViolations(page)),
+    ...(await findViolations(page, WCAG_AA_TAGS)),
     ...(await findControlProblems(page)),
   ];
   assert.deepEqual(problems, []);
 }
 
-async function findWcagViolations(page: Page): Promise<string[]> {
+/** Asserts the only rule whose result depends on the colour scheme. */
+export async function checkContrast(page: Page): Promise<void> {
+  assert.deepEqual(await findViolations(page, ['color-contrast']), []);
+}
+
+async function findViolations(
+  page: Page,
+  tagsOrRuleIds: string[],
+): Promise<string[]> {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axeSource);
+  }
   const { violations } = await page.evaluate(
-    tags =>
+    runOnly =>
       axe.run({
-        runOnly: tags,
+        runOnly,
         resultTypes: ['violations'],
         // Phones scroll by touch and by screen reader, with no keyboard focus.
         rules: { 'scrollable-region-focusable': { enabled: false } },
       }),
-    WCAG_AA_TAGS,
+    tagsOrRuleIds,
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
