@@ -98,10 +98,11 @@ testJourney(
 );
 
 testJourney(
-  'notifications=denied is shown in Settings',
+  'notifications=denied refuses the permission',
   { notifications: 'denied' },
   async ({ page, t }) => {
     await page.getByRole('tab', { name: 'Settings' }).click();
+    await tapButton(page, t('settings.permission.allow'));
     await waitForText(page, t('settings.permission.denied'));
   },
 );
