@@ -1,38 +1,40 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 
-/** The layers that each directory of src/ may import, besides SHARED_LAYERS. */
-const ALLOWED_LAYERS = {
-  navigation: ['screens', 'components', 'hooks'],
-  // The last one is in screens/reports/, whose relative path looks like the reports layer.
-  screens: [
-    'components',
-    'hooks',
-    'navigation/routes',
-    'reports/useShareReport',
-  ],
-  components: ['drawing', 'hooks/useMediaUri', 'hooks/useDateTimeInput'],
-  hooks: ['context', 'usecases', 'repositories'],
-  context: ['usecases', 'repositories'],
-  usecases: ['repositories', 'database', 'reports', 'drawing'],
-  reports: [],
-  drawing: [],
-  repositories: [],
-  database: [],
-  services: [],
-  i18n: [],
-  theme: [],
-};
-const SHARED_LAYERS = ['domain', 'i18n', 'theme'];
-const TYPE_ONLY_MODULES = ['services', 'database', 'runtime'];
-const ALL_MODULES = [
-  ...Object.keys(ALLOWED_LAYERS),
+const SHARED = [
   'domain',
-  'runtime',
-  'App',
-  'dev',
-  'test',
+  'i18n',
+  'theme',
+  'services',
+  'database',
+  'runtime.ts',
 ];
+
+/** The paths in src/ that each layer may import besides itself. RESTRICTED_IMPORTS narrows the shared ones. */
+const ALLOWED_PATHS = {
+  'App.tsx': [...SHARED, 'navigation', 'screens', 'components', 'context'],
+  'runtime.ts': [...SHARED, 'usecases'],
+  navigation: [...SHARED, 'screens', 'components', 'hooks'],
+  screens: [...SHARED, 'components', 'hooks', 'navigation/routes.ts'],
+  components: [
+    ...SHARED,
+    'drawing',
+    'hooks/useMediaUri.ts',
+    'hooks/useDateTimeInput.ts',
+  ],
+  hooks: [...SHARED, 'context', 'usecases', 'repositories'],
+  context: [...SHARED, 'usecases', 'repositories'],
+  usecases: [...SHARED, 'repositories', 'reports', 'drawing'],
+  reports: SHARED,
+  drawing: SHARED,
+  repositories: SHARED,
+  database: SHARED,
+  services: SHARED,
+  i18n: SHARED,
+  theme: SHARED,
+  domain: [],
+};
+
 const NATIVE_PACKAGES = [
   'react-native-(sqlite-storage|fs|background-fetch|image-picker|geolocation-service|permissions|zip-archive|html-to-pdf|share|localize)',
   '@notifee/',
@@ -41,59 +43,67 @@ const NATIVE_PACKAGES = [
   '@react-native-async-storage/',
   '@react-native-community/datetimepicker',
 ];
-const REACT_FREE_LAYERS = [
-  'domain',
-  'database',
-  'repositories',
-  'usecases',
-  'reports',
-  'drawing',
-];
-const TEST_FILES = ['**/*.test.{js,ts,tsx}', 'test/**'];
 
-function restrictImports(layer, files, allowedModules) {
-  const matchRelative = modules =>
-    `^(\\.\\./)+(?!(${[layer, ...allowedModules].join('|')})(/|$))(${modules.join('|')})(/|$)`;
-  const message = `${layer} may not import this module; see docs/architecture.md.`;
-  const patterns = [
-    {
-      regex: matchRelative(
-        ALL_MODULES.filter(name => !TYPE_ONLY_MODULES.includes(name)),
-      ),
-      message,
-    },
-    {
-      regex: matchRelative(TYPE_ONLY_MODULES),
-      allowTypeImports: layer !== 'domain',
-      message,
-    },
-  ];
-  if (layer !== 'services') {
-    patterns.push({
-      regex: `^(${NATIVE_PACKAGES.join('|')})|/services/native`,
-      message: 'Native libraries are reached through AppServices.',
-    });
-  }
-  if (REACT_FREE_LAYERS.includes(layer)) {
-    patterns.push({ regex: '^react(-native)?$', message });
-  }
+const RESTRICTED_IMPORTS = [
+  {
+    regex: '^\\..*/(services/|runtime$)',
+    allowTypeImports: true,
+    message: 'Services and the runtime are passed in; import only their types.',
+    exemptLayers: [],
+  },
+  {
+    regex: '^\\..*/database/',
+    allowTypeImports: true,
+    message: 'The database is passed in; import only its types.',
+    exemptLayers: ['runtime.ts', 'usecases'],
+  },
+  {
+    regex: `^(${NATIVE_PACKAGES.join('|')})|/services/native/`,
+    message: 'Native libraries are reached through AppServices.',
+    exemptLayers: ['services'],
+  },
+  {
+    regex: '^react(-native)?$',
+    message: 'This layer runs without React.',
+    exemptLayers: [
+      'App.tsx',
+      'navigation',
+      'screens',
+      'components',
+      'hooks',
+      'context',
+      'services',
+      'i18n',
+      'theme',
+    ],
+  },
+];
+
+const TEST_FILES = ['**/*.test.{js,ts,tsx}'];
+
+function createLayerConfig([layer, allowedPaths]) {
+  const paths = new Set([layer, ...allowedPaths]);
+  const zone = {
+    target: `src/${layer}`,
+    from: '.',
+    except: [
+      'node_modules',
+      'app.json',
+      ...[...paths].map(path => `src/${path}`),
+    ],
+    message: 'See the layers in docs/architecture.md.',
+  };
+  const patterns = RESTRICTED_IMPORTS.filter(
+    ({ exemptLayers }) => !exemptLayers.includes(layer),
+  ).map(({ exemptLayers, ...pattern }) => pattern);
   return {
-    files,
+    files: [`src/${layer}`, `src/${layer}/**/*.{ts,tsx}`],
     ignores: TEST_FILES,
     rules: {
-      '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
-    },
-  };
-}
-
-function restrictRootFile(file, allowedLayers) {
-  const allowed = [...allowedLayers, ...SHARED_LAYERS].join('|');
-  const patterns = [
-    { regex: `^\\.(?!/(${allowed})/)`, allowTypeImports: true },
-  ];
-  return {
-    files: [file],
-    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [zone] },
+      ],
       '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
     },
   };
@@ -134,21 +144,7 @@ module.exports = [
     },
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
-  ...Object.entries(ALLOWED_LAYERS).map(([layer, allowedLayers]) =>
-    restrictImports(
-      layer,
-      [`src/${layer}/**/*.{ts,tsx}`],
-      [...allowedLayers, ...SHARED_LAYERS],
-    ),
-  ),
-  restrictImports('domain', ['src/domain/**/*.ts'], []),
-  restrictRootFile('src/runtime.ts', ['usecases', 'database']),
-  restrictRootFile('src/App.tsx', [
-    'navigation',
-    'screens',
-    'components',
-    'context',
-  ]),
+  ...Object.entries(ALLOWED_PATHS).map(createLayerConfig),
   {
     files: ['*.js', '{test,e2e,bench,scripts}/**'],
     languageOptions: {
