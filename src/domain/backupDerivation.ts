@@ -3,24 +3,25 @@ import type { Project, Visit } from './entities';
 
 type GetUtcOffset = (instant: Date) => number;
 
+/** Visit numbers start at 1. */
+const NO_NUMBER = 0;
+
 /** Visits without a number follow their project's numbered ones, in `startedAt` order. */
 function assignVisitNumbers(rows: readonly BackupRow<'visits'>[]) {
+  const visits = rows.map(row => ({ ...row, number: row.number ?? NO_NUMBER }));
   const highestNumbers = new Map<string, number>();
   const getHighest = (projectId: string) => highestNumbers.get(projectId) ?? 0;
-  for (const { projectId, number } of rows) {
-    highestNumbers.set(projectId, Math.max(getHighest(projectId), number ?? 0));
+  for (const { projectId, number } of visits) {
+    highestNumbers.set(projectId, Math.max(getHighest(projectId), number));
   }
-  return rows
-    .map((row, index) => ({ row, index, time: Date.parse(row.startedAt) }))
-    .sort((a, b) => a.time - b.time || a.index - b.index)
-    .map(({ row, index }) => {
-      if (row.number === null) {
-        highestNumbers.set(row.projectId, getHighest(row.projectId) + 1);
-      }
-      return { row, index, number: row.number ?? getHighest(row.projectId) };
-    })
-    .sort((a, b) => a.index - b.index)
-    .map(({ row, number }) => ({ ...row, number }));
+  const unnumberedVisits = visits
+    .filter(visit => visit.number === NO_NUMBER)
+    .sort((a, b) => Date.parse(a.startedAt) - Date.parse(b.startedAt));
+  for (const visit of unnumberedVisits) {
+    visit.number = getHighest(visit.projectId) + 1;
+    highestNumbers.set(visit.projectId, visit.number);
+  }
+  return visits;
 }
 
 export function deriveVisits(

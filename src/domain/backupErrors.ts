@@ -1,6 +1,6 @@
 import { StorageFullError } from './errors';
 
-export type BackupRefusalReason =
+type BackupRefusalReason =
   | 'unreadableFile'
   | 'notZip'
   | 'damagedArchive'

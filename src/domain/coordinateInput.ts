@@ -4,8 +4,7 @@ import { normalizeDigits, normalizeLine } from './text';
 
 export type Axis = keyof Coordinates;
 
-export type DegreesResult =
-  { degrees: number } | { problem: 'format' | 'hemisphere' };
+type DegreesResult = { degrees: number } | { problem: 'format' | 'hemisphere' };
 
 const HEMISPHERES = { lat: ['N', 'S'], lng: ['E', 'W'] };
 const NEGATIVE_MARKS = ['-', 'S', 'W'];

@@ -2,7 +2,7 @@ import type { ChecklistItem } from './entities';
 import type { ChecklistEntry, OpenIssue } from './summaries';
 import { normalizeSearchText } from './text';
 
-export type ChecklistSeed = Pick<ChecklistItem, 'label' | 'issueId' | 'note'>;
+type ChecklistSeed = Pick<ChecklistItem, 'label' | 'issueId' | 'note'>;
 
 export function isSameLabel(label: string, otherLabel: string): boolean {
   return normalizeSearchText(label) === normalizeSearchText(otherLabel);

@@ -5,7 +5,7 @@ export interface Size {
   height: number;
 }
 
-export type Rect = Point & Size;
+type Rect = Point & Size;
 
 /** Maps content to a view: scales it about the origin, then moves it by `x` and `y`. */
 export interface ViewTransform extends Point {

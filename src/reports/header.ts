@@ -39,7 +39,7 @@ export function renderHeader(
   </header>`;
 }
 
-export interface Fact {
+interface Fact {
   label: string;
   value: string | null;
   detail?: string | null;

@@ -10,7 +10,7 @@ const COLUMN_SPANS = { row: 6, landscape: 3, portrait: 2 };
 /** A longer caption prints beside its photo, where it leaves no gap under the neighbouring one. */
 const MAX_SHORT_CAPTION_LENGTH = 240;
 
-export type NumberedPhoto = Photo & { number: number };
+type NumberedPhoto = Photo & { number: number };
 
 export function numberPhotos(photos: readonly Photo[]): NumberedPhoto[] {
   return photos.map((photo, index) => ({ ...photo, number: index + 1 }));

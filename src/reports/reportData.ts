@@ -12,7 +12,7 @@ import type { Language } from '../i18n/language';
 
 export const PROJECT_PHOTO_LIMITS = { photosPerVisit: 4, visitCount: 100 };
 
-export type ReportAuthor = Pick<Settings, 'authorName' | 'authorCompany'>;
+type ReportAuthor = Pick<Settings, 'authorName' | 'authorCompany'>;
 
 export interface VisitReportData {
   kind: 'visit';

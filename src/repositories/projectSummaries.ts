@@ -27,7 +27,7 @@ function buildLastVisitSql(columnName: string): string {
     ORDER BY started_at DESC, number DESC LIMIT 1)`;
 }
 
-export interface ProjectQuery {
+interface ProjectQuery {
   filter: ProjectFilter;
   searchText: string;
   staleCutoff: string;

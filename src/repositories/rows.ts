@@ -10,7 +10,7 @@ const MAX_VALUES_TERM_COUNT = 500;
 type FieldValues = Record<string, SqlValue | boolean | undefined>;
 
 /** A table whose snake_case columns are the camelCase fields of `schema`. */
-export interface Table<Schema extends z.ZodObject> {
+interface Table<Schema extends z.ZodObject> {
   name: string;
   schema: Schema;
 }

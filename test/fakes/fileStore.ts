@@ -5,7 +5,7 @@ import type { FileStore } from '../../src/services/fileStore';
 
 const FONT_DIRECTORY = join(__dirname, '../../assets/fonts');
 
-export interface WriteFailure {
+interface WriteFailure {
   /** Only writes and moves whose target path matches are counted. */
   pathPattern?: RegExp;
   /** The number of matching writes that succeed first. */

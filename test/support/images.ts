@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-export interface ImageOptions {
+interface ImageOptions {
   /** The stored size, before `orientation` is applied. */
   width?: number;
   height?: number;

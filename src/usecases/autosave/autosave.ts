@@ -6,13 +6,13 @@ export const AUTOSAVE_DELAY_MS = 300;
 
 export type SaveStatus = 'saved' | 'saving' | 'failed';
 
-export interface AutosaveState {
+interface AutosaveState {
   status: SaveStatus;
   /** The cause, while `status` is 'failed'. */
   error: unknown;
 }
 
-export interface Draft {
+interface Draft {
   text: string;
   write(): Promise<void>;
 }

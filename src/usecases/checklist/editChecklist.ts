@@ -15,7 +15,7 @@ import type { StorageContext } from '../storageContext';
 import { editVisit } from '../visits/editVisit';
 import type { ItemKey } from './editItem';
 
-export interface RemovedItem {
+interface RemovedItem {
   item: ChecklistItem;
   index: number;
 }

@@ -9,7 +9,7 @@ import { addMediaFile, removeMediaFiles } from '../media/mediaFiles';
 import type { StorageContext } from '../storageContext';
 import { loadPhotoImage } from './loadPhotoImage';
 
-export interface MarkupChanges extends Markup {
+interface MarkupChanges extends Markup {
   photoId: string;
   caption: string | null;
 }

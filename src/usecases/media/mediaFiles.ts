@@ -17,7 +17,7 @@ import {
 
 const FILE_EXTENSIONS = { photos: 'jpg', signatures: 'png' } as const;
 
-export interface NewMediaFile {
+interface NewMediaFile {
   kind: keyof typeof FILE_EXTENSIONS;
   writeFile(absolutePath: string): Promise<void>;
   /** Stores `mediaPath` in a row. Returns the media paths that no row refers to any more. */

@@ -12,7 +12,7 @@ import type { AppRuntime } from '../../runtime';
 import { assertFreeStorage } from '../freeStorage';
 import { discardTemporaryPath } from '../temporaryFiles';
 
-export type AddPhotosResult =
+type AddPhotosResult =
   /** `skippedCount` photos were left out because the visit reached its limit. */
   | { status: 'queued'; photoIds: string[]; skippedCount: number }
   | { status: 'cancelled' | 'denied' | 'unavailable' };

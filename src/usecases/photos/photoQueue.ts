@@ -10,7 +10,7 @@ import { storePhoto } from './storePhoto';
 
 type SaveListener = () => Promise<void>;
 
-export interface PhotoQueueState {
+interface PhotoQueueState {
   photos: QueuedPhoto[];
   /** Whether the photos left by the previous process have been enqueued. */
   hasResumed: boolean;

@@ -1,6 +1,6 @@
 import type { AppServices } from '../../services/appServices';
 
-export type NotificationPermission = 'granted' | 'denied' | 'notRequested';
+type NotificationPermission = 'granted' | 'denied' | 'notRequested';
 
 /** Android reports a permission that was never requested as denied, so a flag tells them apart. */
 export async function getNotificationPermission({

@@ -13,7 +13,7 @@ import { getVisit } from '../../repositories/visits';
 import type { AppRuntime } from '../../runtime';
 import { addMediaFile } from '../media/mediaFiles';
 
-export interface NewSignature {
+interface NewSignature {
   visitId: string;
   attendee: Attendee;
   strokes: readonly SignatureStroke[];

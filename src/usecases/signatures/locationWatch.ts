@@ -7,7 +7,7 @@ import { FIX_TIMEOUT_MS, MAX_FIX_AGE_MS } from '../../domain/signatureLocation';
 import type { AppServices } from '../../services/appServices';
 import type { LocationResult } from '../../services/locationSource';
 
-export interface LocationWatch {
+interface LocationWatch {
   state: StoreApi<SignatureLocation>;
   /** Needs the location permission. Returns the function that stops the watch. */
   start(): () => void;

@@ -13,7 +13,7 @@ import {
 } from '../../repositories/visitTypes';
 import type { StorageContext } from '../storageContext';
 
-export interface VisitTypeSave extends VisitTypeContent {
+interface VisitTypeSave extends VisitTypeContent {
   /** Absent for a new type, which goes to the end of the list. */
   id?: string;
 }

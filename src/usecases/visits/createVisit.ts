@@ -15,7 +15,7 @@ import type { StorageContext } from '../storageContext';
 /** A first GPS fix without a network can take this long. */
 const LOCATION_TIMEOUT_MS = 60_000;
 
-export interface NewVisit {
+interface NewVisit {
   projectId: string;
   visitTypeId: string;
   carriesOverIssues: boolean;

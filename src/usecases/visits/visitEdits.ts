@@ -12,7 +12,7 @@ interface Tick {
   failure: { error: unknown; retry(): Promise<void> } | null;
 }
 
-export interface TypedText {
+interface TypedText {
   text: string;
   isValid: boolean;
 }
