@@ -1,10 +1,10 @@
+import type { EditableEntry } from '../domain/checklistEdit';
 import {
   appendItem,
   moveChecklistItem,
   removeChecklistItem,
   restoreChecklistItem,
 } from '../usecases/checklist/editChecklist';
-import type { ItemKey } from '../usecases/checklist/editItem';
 import { readEditableChecklist } from '../usecases/checklist/readEditableChecklist';
 import { useRecordMutation } from './useRecordMutation';
 import { useRecordQuery } from './useRecordQuery';
@@ -29,10 +29,10 @@ export function useMoveChecklistItem(visitId: string) {
 }
 
 export function useRemoveChecklistItem() {
-  return useRecordMutation(async (runtime, itemKey: ItemKey) => {
+  return useRecordMutation(async (runtime, entry: EditableEntry) => {
     // Undo must bring back the label that was just typed.
     await runtime.autosave.flush();
-    return removeChecklistItem(runtime, itemKey);
+    return removeChecklistItem(runtime, entry);
   });
 }
 

@@ -2,34 +2,41 @@ import type { NavigationAction } from '@react-navigation/native';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-/** Holds back Back, swipe-back and any other removal of the screen while it has unsaved changes. */
+/** Blocks Back, swipe-back and any other removal of the screen while it has unsaved changes. */
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
-  const heldAction = useRef<NavigationAction>(null);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const blockedAction = useRef<NavigationAction>(null);
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) {
       navigation.dispatch(data.action);
     } else {
-      heldAction.current = data.action;
-      setIsAsking(true);
+      blockedAction.current = data.action;
+      setIsDialogVisible(true);
     }
   });
 
+  function allowLeaving() {
+    isLeavingAllowed.current = true;
+  }
+
   return {
-    /** Call it before navigating away after a save or a delete. */
-    allowLeaving() {
-      isLeavingAllowed.current = true;
+    /** Call it before a navigation other than Back that follows a save or a delete. */
+    allowLeaving,
+    /** Goes back without asking: after a save or a delete. */
+    leaveScreen() {
+      allowLeaving();
+      navigation.goBack();
     },
     /** The props of DiscardDialog. */
     dialog: {
-      visible: isAsking,
-      onClose: () => setIsAsking(false),
+      visible: isDialogVisible,
+      onClose: () => setIsDialogVisible(false),
       onDiscard() {
-        if (heldAction.current) {
-          navigation.dispatch(heldAction.current);
+        if (blockedAction.current) {
+          navigation.dispatch(blockedAction.current);
         }
       },
     },

@@ -23,3 +23,13 @@ export function failStatements(
     device.beforeStatement = () => undefined;
   };
 }
+
+/** Holds each statement that matches `pattern`, and fails it when the returned function is called. */
+export function holdFailingStatements(device, pattern) {
+  const release = holdStatements(device, pattern);
+  const holdStatement = device.beforeStatement;
+  device.beforeStatement = sql =>
+    pattern.test(sql) &&
+    holdStatement(sql).then(() => Promise.reject(new Error('disk I/O error')));
+  return release;
+}

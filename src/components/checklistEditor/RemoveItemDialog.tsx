@@ -4,14 +4,11 @@ import type { EditableEntry } from '../../domain/checklistEdit';
 import { getIssueRemovalEffects } from '../../domain/issues';
 import { isolateText } from '../../i18n/bidi';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import type { ConfirmationProps } from '../ui/ConfirmDialog';
 
-interface RemoveItemDialogProps {
-  /** Null closes the dialog. */
-  entry: EditableEntry | null;
-  busy: boolean;
-  error?: string;
-  onConfirm: (entry: EditableEntry) => unknown;
-  onClose: () => void;
+interface RemoveItemDialogProps extends ConfirmationProps {
+  /** Undefined while the dialog is closed. */
+  entry: EditableEntry | undefined;
 }
 
 function describeIssueEffect(entry: EditableEntry, t: TFunction): string {
@@ -38,7 +35,6 @@ function describeRemoval(entry: EditableEntry, t: TFunction): string {
 /** Confirms the removal of an item that has an issue, a note or photos. */
 export function RemoveItemDialog({
   entry,
-  onConfirm,
   ...dialogProps
 }: RemoveItemDialogProps) {
   const { t } = useTranslation();
@@ -46,13 +42,12 @@ export function RemoveItemDialog({
     <ConfirmDialog
       {...dialogProps}
       destructive
-      visible={entry !== null}
+
       title={t('visitTypes.checklistEdit.removeTitle', {
         label: isolateText(entry?.label ?? ''),
       })}
-      message={entry ? describeRemoval(entry, t) : undefined}
+      message={entry && describeRemoval(entry, t)}
       confirmLabel={t('common.actions.remove')}
-      onConfirm={() => entry && onConfirm(entry)}
     />
   );
 }

@@ -1,46 +1,35 @@
-import { useRef } from 'react';
 import type { IconName } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import type { OverlayProps } from './Overlay';
 import { Sheet } from './Sheet';
+import { useDeferredAction } from './useDeferredAction';
 
 export interface SheetAction {
   label: string;
   icon: IconName;
   detail?: string | null;
   destructive?: boolean;
-  disabled?: boolean;
+
   onPress: () => void;
 }
 
-interface ActionSheetProps extends OverlayProps {
+interface ActionSheetProps extends Omit<OverlayProps, 'onClosed'> {
   title: string;
   actions: readonly SheetAction[];
 }
 
 /** Runs the chosen action after the sheet has closed, so the action may open a picker or another modal. */
-export function ActionSheet({
-  actions,
-  onClosed,
-  ...sheetProps
-}: ActionSheetProps) {
-  const chosenAction = useRef<SheetAction | null>(null);
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  const { deferAction, runAction } = useDeferredAction();
 
   function chooseAction(action: SheetAction) {
-    chosenAction.current = action;
+    deferAction(action.onPress);
     sheetProps.onClose();
   }
 
-  function runChosenAction() {
-    const action = chosenAction.current;
-    chosenAction.current = null;
-    onClosed?.();
-    action?.onPress();
-  }
-
   return (
-    <Sheet {...sheetProps} onClosed={runChosenAction}>
+    <Sheet {...sheetProps} onClosed={runAction}>
       <ListGroup>
         {actions.map(action => (
           <ListRow
@@ -49,7 +38,7 @@ export function ActionSheet({
             title={action.label}
             subtitle={action.detail}
             tone={action.destructive ? 'danger' : undefined}
-            disabled={action.disabled}
+
             chevron={false}
             onPress={() => chooseAction(action)}
           />

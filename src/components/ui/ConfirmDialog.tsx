@@ -11,17 +11,23 @@ interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
   destructive?: boolean;
   /** The action is running, so the dialog cannot be closed. */
   busy?: boolean;
-  confirmDisabled?: boolean;
+
   error?: string | null;
   onConfirm: PressHandler;
 }
+
+/** The props that a dialog with its own wording leaves to its caller. */
+export type ConfirmationProps = Pick<
+  ConfirmDialogProps,
+  'visible' | 'busy' | 'error' | 'onConfirm' | 'onClose' | 'onClosed'
+>;
 
 export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   destructive = false,
   busy = false,
-  confirmDisabled,
+
   error,
   onConfirm,
   onClose,
@@ -52,7 +58,7 @@ export function ConfirmDialog({
             variant={destructive ? 'destructive' : 'primary'}
             label={confirmLabel}
             busy={busy}
-            disabled={confirmDisabled}
+
             onPress={onConfirm}
           />
         </>

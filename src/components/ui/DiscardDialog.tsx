@@ -1,6 +1,6 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useDeferredAction } from './useDeferredAction';
 
 interface DiscardDialogProps {
   visible: boolean;
@@ -17,18 +17,11 @@ export function DiscardDialog({
   onDiscard,
 }: DiscardDialogProps) {
   const { t } = useTranslation();
-  const isConfirmed = useRef(false);
+  const { deferAction, runAction } = useDeferredAction();
 
   function confirmDiscard() {
-    isConfirmed.current = true;
+    deferAction(onDiscard);
     onClose();
-  }
-
-  function handleClosed() {
-    if (isConfirmed.current) {
-      isConfirmed.current = false;
-      onDiscard();
-    }
   }
 
   return (
@@ -41,7 +34,7 @@ export function DiscardDialog({
       cancelLabel={t('common.discard.cancel')}
       onConfirm={confirmDiscard}
       onClose={onClose}
-      onClosed={handleClosed}
+      onClosed={runAction}
     />
   );
 }

@@ -5,14 +5,11 @@ import type { VisitSummary } from '../../domain/summaries';
 import { formatList } from '../../i18n/formatText';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import type { OverlayProps } from '../ui/Overlay';
+import type { ConfirmationProps } from '../ui/ConfirmDialog';
 
-interface DeleteVisitDialogProps extends OverlayProps {
+interface DeleteVisitDialogProps extends ConfirmationProps {
   visit: VisitSummary;
   issueEffects: IssueRemovalEffects;
-  busy: boolean;
-  error: string | null;
-  onConfirm: () => void;
 }
 
 function describeDeletion(visit: VisitSummary, t: TFunction): string {

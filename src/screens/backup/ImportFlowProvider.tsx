@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Fragment, useRef } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
+import { useDeferredAction } from '../../components/ui/useDeferredAction';
 import { useBackupImport, useImportCount } from '../../hooks/useBackupImport';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { ImportDialog } from './ImportDialog';
@@ -17,7 +18,7 @@ export function ImportFlowProvider({ children }: { children: ReactNode }) {
   const promptForNotifications = useNotificationPrompt();
   const importCount = useImportCount();
   const { state, chooseFile, confirmImport, resetImport } = useBackupImport();
-  const isChoosingAnother = useRef(false);
+  const { deferAction, runAction } = useDeferredAction();
 
   function startImport() {
     if (state.step === 'idle') {
@@ -26,7 +27,7 @@ export function ImportFlowProvider({ children }: { children: ReactNode }) {
   }
 
   function chooseAnother() {
-    isChoosingAnother.current = true;
+    deferAction(chooseFile);
     resetImport();
   }
 
@@ -35,9 +36,8 @@ export function ImportFlowProvider({ children }: { children: ReactNode }) {
       resetImport();
       showSnackbar({ message: t('backup.import.done') });
       promptForNotifications();
-    } else if (isChoosingAnother.current) {
-      isChoosingAnother.current = false;
-      startImport();
+    } else {
+      runAction();
     }
   }
 

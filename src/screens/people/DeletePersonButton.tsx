@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describePersonDeletion } from '../../components/person/describePersonDeletion';
@@ -6,9 +5,9 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import type { LinkedProject } from '../../domain/directory';
 import type { Person } from '../../domain/entities';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeletePerson } from '../../hooks/usePeople';
 import { isolateText } from '../../i18n/bidi';
-import { describeError } from '../../i18n/describeError';
 
 interface DeletePersonButtonProps {
   person: Person;
@@ -23,9 +22,7 @@ export function DeletePersonButton({
   onDeleted,
 }: DeletePersonButtonProps) {
   const { t } = useTranslation();
-  const deletePerson = useDeletePerson(person.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const closeDialog = () => setIsConfirming(false);
+  const deletion = useConfirmation(useDeletePerson(person.id), onDeleted);
 
   return (
     <View>
@@ -33,21 +30,14 @@ export function DeletePersonButton({
         variant="destructiveOutline"
         icon="trash-outline"
         label={t('people.delete.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => deletion.openDialog()}
       />
       <ConfirmDialog
+        {...deletion.dialog}
         destructive
-        visible={isConfirming}
         title={t('people.delete.title', { name: isolateText(person.name) })}
         message={describePersonDeletion(projects, t)}
         confirmLabel={t('common.actions.delete')}
-        busy={deletePerson.isPending}
-        error={deletePerson.error && describeError(deletePerson.error, t)}
-        onConfirm={() =>
-          deletePerson.mutate(undefined, { onSuccess: closeDialog })
-        }
-        onClose={closeDialog}
-        onClosed={deletePerson.isSuccess ? onDeleted : deletePerson.reset}
       />
     </View>
   );

@@ -5,9 +5,9 @@ import { LinkedPersonSheet } from '../../components/person/LinkedPersonSheet';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import type { OverlayProps } from '../../components/ui/Overlay';
 import type { LinkedPerson } from '../../domain/summaries';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useUnlinkPerson, useUpdateRole } from '../../hooks/useProjectPeople';
 import { isolateText } from '../../i18n/bidi';
-import { describeError } from '../../i18n/describeError';
 import { RoleDialog } from './RoleDialog';
 import { useContactOpener } from './useContactOpener';
 
@@ -26,9 +26,8 @@ export function LinkedPersonActions({
   const navigation = useNavigation();
   const openContact = useContactOpener();
   const updateRole = useUpdateRole();
-  const unlinkPerson = useUnlinkPerson(projectId);
-  const [dialog, setDialog] = useState<'role' | 'unlink' | null>(null);
-  const closeDialog = () => setDialog(null);
+  const unlinking = useConfirmation(useUnlinkPerson(projectId));
+  const [isEditingRole, setIsEditingRole] = useState(false);
   const personId = person.id;
 
   return (
@@ -37,31 +36,24 @@ export function LinkedPersonActions({
         {...sheetProps}
         person={person}
         onContact={openContact}
-        onEditRole={() => setDialog('role')}
+        onEditRole={() => setIsEditingRole(true)}
         onEditPerson={() => navigation.navigate('PersonEdit', { personId })}
-        onUnlink={() => setDialog('unlink')}
+        onUnlink={() => unlinking.openDialog(personId)}
       />
       <RoleDialog
-        visible={dialog === 'role'}
+        visible={isEditingRole}
         personName={person.name}
         initialRole={person.role}
         confirmLabel={t('common.actions.save')}
         onSave={role => updateRole.mutateAsync({ projectId, personId, role })}
-        onClose={closeDialog}
+        onClose={() => setIsEditingRole(false)}
       />
       <ConfirmDialog
+        {...unlinking.dialog}
         destructive
-        visible={dialog === 'unlink'}
         title={t('people.unlink.title', { name: isolateText(person.name) })}
         message={t('people.unlink.message')}
         confirmLabel={t('people.unlink.action')}
-        busy={unlinkPerson.isPending}
-        error={unlinkPerson.error && describeError(unlinkPerson.error, t)}
-        onConfirm={() =>
-          unlinkPerson.mutate(personId, { onSuccess: closeDialog })
-        }
-        onClose={closeDialog}
-        onClosed={unlinkPerson.reset}
       />
     </>
   );

@@ -37,15 +37,15 @@ export function NewPersonForm({
   const isLinking = projectId !== undefined;
 
   function leaveAfterSave({ name }: PersonInput) {
-    leaveGuard.allowLeaving();
     if (isLinking) {
+      leaveGuard.allowLeaving();
       navigation.dispatch(StackActions.popTo('ProjectDetail', { projectId }));
     } else {
       // In a long directory, the new row may be far from the visible ones.
       showSnackbar({
         message: t('people.form.added', { name: isolateText(name) }),
       });
-      navigation.goBack();
+      leaveGuard.leaveScreen();
     }
   }
 

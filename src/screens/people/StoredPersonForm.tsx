@@ -41,16 +41,13 @@ export function StoredPersonForm({ person, projects }: StoredPersonFormProps) {
     reset(toPersonFormValues(person), { keepDirtyValues: true });
   }, [person, reset]);
 
-  function leaveScreen() {
-    leaveGuard.allowLeaving();
-    navigation.goBack();
-  }
-
   const savePerson = form.handleSubmit(input => {
     const changes = Object.entries(input).filter(([fieldName]) =>
       changedFieldNames.includes(fieldName),
     );
-    editPerson.mutate(Object.fromEntries(changes), { onSuccess: leaveScreen });
+    editPerson.mutate(Object.fromEntries(changes), {
+      onSuccess: leaveGuard.leaveScreen,
+    });
   });
 
   return (
@@ -87,7 +84,7 @@ export function StoredPersonForm({ person, projects }: StoredPersonFormProps) {
         <DeletePersonButton
           person={person}
           projects={projects}
-          onDeleted={leaveScreen}
+          onDeleted={leaveGuard.leaveScreen}
         />
       </FormScrollView>
       <DiscardDialog {...leaveGuard.dialog} />

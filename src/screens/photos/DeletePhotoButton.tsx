@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { IconButton } from '../../components/ui/IconButton';
 import type { Photo } from '../../domain/entities';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeletePhoto } from '../../hooks/usePhotoMarkup';
-import { describeError } from '../../i18n/describeError';
 
 interface DeletePhotoButtonProps {
   photo: Photo;
@@ -19,13 +18,7 @@ export function DeletePhotoButton({
   onDeleted,
 }: DeletePhotoButtonProps) {
   const { t } = useTranslation();
-  const deletion = useDeletePhoto();
-  const [isAsking, setIsAsking] = useState(false);
-
-  function askToDelete() {
-    deletion.reset();
-    setIsAsking(true);
-  }
+  const deletion = useConfirmation(useDeletePhoto(), onDeleted);
 
   return (
     <>
@@ -34,21 +27,16 @@ export function DeletePhotoButton({
         tone="default"
         label={t('photos.delete.action')}
         disabled={disabled}
-        onPress={askToDelete}
+        onPress={() => deletion.openDialog(photo.id)}
       />
       <ConfirmDialog
+        {...deletion.dialog}
         destructive
-        visible={isAsking && !deletion.isSuccess}
         title={t('photos.delete.title')}
         message={t(
           `photos.delete.${photo.markedPath ? 'markedMessage' : 'message'}`,
         )}
         confirmLabel={t('common.actions.delete')}
-        busy={deletion.isPending}
-        error={deletion.error && describeError(deletion.error, t)}
-        onConfirm={() => deletion.mutate(photo.id)}
-        onClose={() => setIsAsking(false)}
-        onClosed={() => deletion.isSuccess && onDeleted()}
       />
     </>
   );

@@ -42,15 +42,10 @@ export function MarkupEditor({ photo }: { photo: Photo & { number: number } }) {
   const showsMarks = version === 'marked';
   const canDraw = showsMarks && draft.base?.status === 'ready' && !isSaving;
 
-  function leaveScreen() {
-    leaveGuard.allowLeaving();
-    navigation.goBack();
-  }
-
   const saveChanges = form.handleSubmit(({ caption }) =>
     saving.mutate(
       { photoId: photo.id, caption, ...draft.markup },
-      { onSuccess: leaveScreen },
+      { onSuccess: leaveGuard.leaveScreen },
     ),
   );
 
@@ -60,7 +55,7 @@ export function MarkupEditor({ photo }: { photo: Photo & { number: number } }) {
         <DeletePhotoButton
           photo={photo}
           disabled={isSaving}
-          onDeleted={leaveScreen}
+          onDeleted={leaveGuard.leaveScreen}
         />
         <Button
           size="small"

@@ -1,11 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import type { Project } from '../../domain/entities';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeleteProject } from '../../hooks/useProject';
 import { isolateText } from '../../i18n/bidi';
-import { describeError } from '../../i18n/describeError';
 import { formatList } from '../../i18n/formatText';
 
 const CONTENT_KINDS = ['visits', 'photos', 'signatures'] as const;
@@ -26,8 +25,7 @@ export function DeleteProjectButton({
   onDeleted,
 }: DeleteProjectButtonProps) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useDeleteProject(project.id);
+  const deletion = useConfirmation(useDeleteProject(project.id), onDeleted);
   const contents = CONTENT_KINDS.filter(kind => contentCounts[kind] > 0).map(
     kind => t(`common.counts.${kind}`, { count: contentCounts[kind] }),
   );
@@ -38,11 +36,11 @@ export function DeleteProjectButton({
         variant="destructiveOutline"
         icon="trash-outline"
         label={t('projects.deletion.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => deletion.openDialog()}
       />
       <ConfirmDialog
+        {...deletion.dialog}
         destructive
-        visible={isConfirming && !deletion.isSuccess}
         title={t('projects.deletion.title', {
           name: isolateText(project.name),
         })}
@@ -54,11 +52,6 @@ export function DeleteProjectButton({
             : t('projects.deletion.withoutContents')
         }
         confirmLabel={t('common.actions.delete')}
-        busy={deletion.isPending}
-        error={deletion.error && describeError(deletion.error, t)}
-        onConfirm={() => deletion.mutate()}
-        onClose={() => setIsConfirming(false)}
-        onClosed={deletion.isSuccess ? onDeleted : deletion.reset}
       />
     </>
   );

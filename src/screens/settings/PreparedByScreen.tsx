@@ -20,7 +20,6 @@ import { describeError } from '../../i18n/describeError';
 
 function PreparedByForm({ settings }: { settings: Settings }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const update = useUpdateSettings();
   const { control, formState, handleSubmit, setFocus } = useSchemaForm(
     authorInputSchema,
@@ -32,12 +31,7 @@ function PreparedByForm({ settings }: { settings: Settings }) {
   const leaveGuard = useLeaveGuard(formState.isDirty);
 
   const saveAuthor = handleSubmit(author =>
-    update.mutate(author, {
-      onSuccess() {
-        leaveGuard.allowLeaving();
-        navigation.goBack();
-      },
-    }),
+    update.mutate(author, { onSuccess: leaveGuard.leaveScreen }),
   );
 
   return (

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AttendeeRow } from '../../components/signature/AttendeeRow';
@@ -10,34 +10,32 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Sheet } from '../../components/ui/Sheet';
+import { useDeferredAction } from '../../components/ui/useDeferredAction';
 import type { Attendance, Visit } from '../../domain/entities';
 import {
   useAttendances,
   useDeleteAttendance,
 } from '../../hooks/useAttendances';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { isolateText } from '../../i18n/bidi';
-import { describeError } from '../../i18n/describeError';
 import { layout } from '../../theme/layout';
 
 export function AttendeesSection({ visit }: { visit: Visit }) {
   const { t } = useTranslation();
   const query = useAttendances(visit.id);
-  const deletion = useDeleteAttendance();
+  const deletion = useConfirmation(useDeleteAttendance());
+  const { deferAction, runAction } = useDeferredAction();
   const [selected, setSelected] = useState<Attendance>();
-  const [openModal, setOpenModal] = useState<'details' | 'delete' | null>(null);
-  const isDeleteRequested = useRef(false);
-  const closeModal = () => setOpenModal(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const showDetails = useCallback((attendance: Attendance) => {
-    isDeleteRequested.current = false;
     setSelected(attendance);
-    setOpenModal('details');
+    setIsSheetVisible(true);
   }, []);
 
-  function requestDelete() {
-    isDeleteRequested.current = true;
-    deletion.reset();
-    closeModal();
+  function requestDeletion(attendanceId: string) {
+    deferAction(() => deletion.openDialog(attendanceId));
+    setIsSheetVisible(false);
   }
 
   function renderAttendees() {
@@ -73,35 +71,29 @@ export function AttendeesSection({ visit }: { visit: Visit }) {
       {selected && (
         <>
           <Sheet
-            visible={openModal === 'details'}
+            visible={isSheetVisible}
             title={selected.name}
-            onClose={closeModal}
-            onClosed={() => isDeleteRequested.current && setOpenModal('delete')}
+            onClose={() => setIsSheetVisible(false)}
+            onClosed={runAction}
             footer={
               <Button
                 variant="destructiveOutline"
                 icon="trash-outline"
                 label={t('signatures.delete.action')}
-                onPress={requestDelete}
+                onPress={() => requestDeletion(selected.id)}
               />
             }
           >
             <SignatureDetails attendance={selected} />
           </Sheet>
           <ConfirmDialog
+            {...deletion.dialog}
             destructive
-            visible={openModal === 'delete'}
             title={t('signatures.delete.title')}
             message={t('signatures.delete.message', {
               name: isolateText(selected.name),
             })}
             confirmLabel={t('common.actions.delete')}
-            busy={deletion.isPending}
-            error={deletion.error && describeError(deletion.error, t)}
-            onConfirm={() =>
-              deletion.mutate(selected.id, { onSuccess: closeModal })
-            }
-            onClose={closeModal}
           />
         </>
       )}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +35,7 @@ interface SignatureFormProps {
 
 export function SignatureForm({ visit, linkedPeople }: SignatureFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const urlOpener = useUrlOpener();
   const location = useSignatureLocation();
   const addition = useAddSignature();
@@ -63,13 +62,7 @@ export function SignatureForm({ visit, linkedPeople }: SignatureFormProps) {
     form.setValue('role', link?.role ?? '', options);
     form.setValue('company', person.company ?? '', options);
     setChosenPerson(person);
-    setIsDirectoryOpen(false);
     Keyboard.dismiss();
-  }
-
-  function leaveScreen() {
-    leaveGuard.allowLeaving();
-    navigation.goBack();
   }
 
   const confirmSignature = form.handleSubmit(fields =>
@@ -80,7 +73,7 @@ export function SignatureForm({ visit, linkedPeople }: SignatureFormProps) {
         strokes,
         waitForFix: location.waitForFix,
       },
-      { onSuccess: leaveScreen },
+      { onSuccess: leaveGuard.leaveScreen },
     ),
   );
 

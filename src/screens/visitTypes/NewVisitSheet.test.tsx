@@ -13,7 +13,10 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
-import { failStatements } from '../../../test/support/statements';
+import {
+  failStatements,
+  holdFailingStatements,
+} from '../../../test/support/statements';
 
 const project = buildProject();
 const safetyWalk = buildVisitType({ name: 'Safety walk' });
@@ -143,6 +146,19 @@ test('a retry after a failed visit adds no second copy of the template', async (
 
   const { visitTypes, visits } = await readRecords(sheet.device);
   expect([visitTypes.length, visits.length]).toEqual([1, 1]);
+});
+
+test('"New visit type" is ignored while a visit is being started', async () => {
+  const sheet = await openSheet(typeRecords);
+  const failWrite = holdFailingStatements(sheet.device, /^INSERT INTO visits/);
+  await sheet.chooseType('Survey');
+  await sheet.press('New visit type');
+  failWrite();
+  await sheet.findText(/could not use the phone’s storage/);
+
+  await sheet.press('Close');
+
+  expect(await sheet.findControl('Edit project')).toBeVisible();
 });
 
 test('explains the limit when carried issues would overfill the checklist', async () => {

@@ -7,6 +7,7 @@ import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Sheet } from '../../components/ui/Sheet';
 import { SwitchRow } from '../../components/ui/SwitchRow';
+import { useDeferredAction } from '../../components/ui/useDeferredAction';
 import { VisitTypeChoices } from '../../components/visitType/VisitTypeChoices';
 import type { ProjectOverview } from '../../domain/summaries';
 import {
@@ -38,7 +39,7 @@ export function NewVisitSheet({
   const [errorMessage, setErrorMessage] = useState<string>();
   /** Set by the first choice, so that a tap on a second row starts no second visit. */
   const hasChosen = useRef(false);
-  const openNextScreen = useRef<() => void>(null);
+  const { deferAction, runAction } = useDeferredAction();
   const visitOptions = { projectId: project.id, carriesOverIssues };
 
   async function openNewVisit(getVisitTypeId: () => string | Promise<string>) {
@@ -53,8 +54,7 @@ export function NewVisitSheet({
         ...visitOptions,
         visitTypeId,
       });
-      openNextScreen.current = () =>
-        navigation.navigate('VisitDetail', { visitId });
+      deferAction(() => navigation.navigate('VisitDetail', { visitId }));
       onClose();
     } catch (error) {
       // A template may have become a type before the visit failed.
@@ -71,14 +71,14 @@ export function NewVisitSheet({
   }
 
   function openTypeEditor() {
-    openNextScreen.current = () =>
-      navigation.navigate('VisitTypeEdit', visitOptions);
-    closeUnlessChosen();
+    if (!hasChosen.current) {
+      deferAction(() => navigation.navigate('VisitTypeEdit', visitOptions));
+      onClose();
+    }
   }
 
   function handleClosed() {
-    openNextScreen.current?.();
-    openNextScreen.current = null;
+    runAction();
     hasChosen.current = false;
     setCarriesOverIssues(true);
     setErrorMessage(undefined);

@@ -113,7 +113,7 @@ export function VisitTypeForm({ visitType, firstVisit }: VisitTypeFormProps) {
           visitType && (
             <VisitTypeRemoval
               visitType={visitType}
-              onDeleted={leaveGuard.allowLeaving}
+              onDeleted={leaveGuard.leaveScreen}
             />
           )
         }

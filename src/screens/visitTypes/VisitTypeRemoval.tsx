@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
@@ -8,6 +7,7 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { InlineError } from '../../components/ui/InlineError';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import type { VisitTypeDetail } from '../../domain/visitTypes';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import {
   useDeleteVisitType,
   useSetVisitTypeArchived,
@@ -18,7 +18,7 @@ import { spacing } from '../../theme/tokens';
 
 interface VisitTypeRemovalProps {
   visitType: VisitTypeDetail;
-  /** Called before the screen closes. */
+  /** Called once the confirmation has closed, so it may remove the screen. */
   onDeleted: () => void;
 }
 
@@ -37,18 +37,7 @@ export function VisitTypeRemoval(props: VisitTypeRemovalProps) {
 
 function DeleteAction({ visitType, onDeleted }: VisitTypeRemovalProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deleteType = useDeleteVisitType();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleClosed() {
-    if (deleteType.isSuccess) {
-      onDeleted();
-      navigation.goBack();
-    } else {
-      deleteType.reset();
-    }
-  }
+  const deletion = useConfirmation(useDeleteVisitType(), onDeleted);
 
   return (
     <>
@@ -56,21 +45,16 @@ function DeleteAction({ visitType, onDeleted }: VisitTypeRemovalProps) {
         variant="destructiveOutline"
         icon="trash-outline"
         label={t('visitTypes.editor.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => deletion.openDialog(visitType.id)}
       />
       <ConfirmDialog
+        {...deletion.dialog}
         destructive
-        visible={isConfirming && !deleteType.isSuccess}
         title={t('visitTypes.editor.deleteTitle', {
           name: isolateText(visitType.name),
         })}
         message={t('visitTypes.editor.deleteMessage')}
         confirmLabel={t('common.actions.delete')}
-        busy={deleteType.isPending}
-        error={deleteType.error && describeError(deleteType.error, t)}
-        onConfirm={() => deleteType.mutate(visitType.id)}
-        onClose={() => setIsConfirming(false)}
-        onClosed={handleClosed}
       />
     </>
   );

@@ -12,6 +12,7 @@ import { UserText } from '../../components/ui/UserText';
 import { DeleteVisitDialog } from '../../components/visit/DeleteVisitDialog';
 import { getIssueRemovalEffects } from '../../domain/issues';
 import type { VisitDetail } from '../../domain/summaries';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDeleteVisit } from '../../hooks/useVisitDetail';
 import {
@@ -19,7 +20,6 @@ import {
   useVisitSaveStatus,
 } from '../../hooks/useVisitSaveStatus';
 import { joinDetails } from '../../i18n/bidi';
-import { describeError } from '../../i18n/describeError';
 import { spacing } from '../../theme/tokens';
 
 /** A long project name is cut short, never the status. */
@@ -59,23 +59,17 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unstoredText = useUnstoredText(detail);
-  const guard = useLeaveGuard(unstoredText !== null);
-  const deletion = useDeleteVisit(visit.id);
+  const leaveGuard = useLeaveGuard(unstoredText !== null);
+  const deletion = useConfirmation(
+    useDeleteVisit(visit.id),
+    leaveGuard.leaveScreen,
+  );
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
+
   const title = joinDetails([
     t('common.visitNumber', { number: visit.number }),
     visit.visitTypeName,
   ]);
-
-  function finishDeleting() {
-    if (deletion.isSuccess) {
-      guard.allowLeaving();
-      navigation.goBack();
-    } else {
-      deletion.reset();
-    }
-  }
 
   return (
     <>
@@ -107,23 +101,18 @@ export function VisitHeader({ detail, onShare }: VisitHeaderProps) {
             label: t('visits.delete.action'),
             icon: 'trash-outline',
             destructive: true,
-            onPress: () => setIsDeleting(true),
+            onPress: () => deletion.openDialog(),
           },
         ]}
         onClose={() => setIsMenuOpen(false)}
       />
       <DeleteVisitDialog
-        visible={isDeleting && !deletion.isSuccess}
+        {...deletion.dialog}
         visit={visit}
         issueEffects={getIssueRemovalEffects(entries)}
-        busy={deletion.isPending}
-        error={deletion.error && describeError(deletion.error, t)}
-        onConfirm={() => deletion.mutate()}
-        onClose={() => setIsDeleting(false)}
-        onClosed={finishDeleting}
       />
       <DiscardDialog
-        {...guard.dialog}
+        {...leaveGuard.dialog}
         message={
           unstoredText ? t(`visits.unstoredText.${unstoredText}`) : undefined
         }

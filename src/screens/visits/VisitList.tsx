@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import type { ListRenderItem, ScrollViewProps } from 'react-native';
 import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AddItemRow } from '../../components/checklist/AddItemRow';
-import type { QueuedPhoto } from '../../domain/pendingPhoto';
+import { RemoveQueuedPhotoDialog } from '../../components/media/RemoveQueuedPhotoDialog';
 import type { VisitDetail } from '../../domain/summaries';
 import { useNewItem } from '../../hooks/useChecklistItem';
-import { useQueuedPhotos } from '../../hooks/useVisitPhotos';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import {
+  useQueuedPhotos,
+  useRemoveQueuedPhoto,
+} from '../../hooks/useVisitPhotos';
 import { spacing, targetSizes } from '../../theme/tokens';
-import { RemoveQueuedPhotoDialog } from './RemoveQueuedPhotoDialog';
 import type { AddPhotos } from './useAddPhotos';
 import { VisitChecklistRow } from './VisitChecklistRow';
 import { VisitOverview } from './VisitOverview';
@@ -67,7 +70,9 @@ export function VisitList({
 }: VisitListProps) {
   const list = useRef<FlatList<VisitRow>>(null);
   const scrollOffset = useRef(0);
-  const [photoToRemove, setPhotoToRemove] = useState<QueuedPhoto | null>(null);
+  const { openDialog: confirmRemoval, dialog: removalDialog } = useConfirmation(
+    useRemoveQueuedPhoto(),
+  );
   const queuedPhotos = useQueuedPhotos(visit.id);
   const rows = useMemo(
     () => buildVisitRows(entries, photos, queuedPhotos),
@@ -107,10 +112,10 @@ export function VisitList({
         case 'photosHeader':
           return <PhotosHeader photoCount={row.photoCount} />;
         case 'photos':
-          return <PhotoGridRow cells={row.cells} onRemove={setPhotoToRemove} />;
+          return <PhotoGridRow cells={row.cells} onRemove={confirmRemoval} />;
       }
     },
-    [visit.id, visit.number, addPhotos, scrollByOneRow],
+    [visit.id, visit.number, addPhotos, confirmRemoval, scrollByOneRow],
   );
 
   return (
@@ -133,10 +138,7 @@ export function VisitList({
         }}
         contentContainerStyle={styles.content}
       />
-      <RemoveQueuedPhotoDialog
-        photo={photoToRemove}
-        onClose={() => setPhotoToRemove(null)}
-      />
+      <RemoveQueuedPhotoDialog {...removalDialog} />
     </>
   );
 }

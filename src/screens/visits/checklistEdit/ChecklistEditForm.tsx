@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ChecklistEditor } from '../../../components/checklistEditor/ChecklistEditor';
 import { RemoveItemDialog } from '../../../components/checklistEditor/RemoveItemDialog';
@@ -28,7 +27,7 @@ export function ChecklistEditForm({
   entries,
 }: ChecklistEditFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   const addEntry = useAddChecklistItem(visitId);
   const { pendingMove, onMove } = useEntryMove(visitId);
   const removal = useEntryRemoval();
@@ -55,8 +54,7 @@ export function ChecklistEditForm({
 
   async function finishEditing() {
     if (!newItem.hasText || (await addItem())) {
-      leaveGuard.allowLeaving();
-      navigation.goBack();
+      leaveGuard.leaveScreen();
     }
   }
 

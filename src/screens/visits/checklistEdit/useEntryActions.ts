@@ -8,6 +8,7 @@ import {
   useRemoveChecklistItem,
   useRestoreChecklistItem,
 } from '../../../hooks/useChecklistEdit';
+import { useConfirmation } from '../../../hooks/useConfirmation';
 import { isolateText } from '../../../i18n/bidi';
 import { describeError } from '../../../i18n/describeError';
 
@@ -55,15 +56,14 @@ export function useEntryRemoval() {
   const showFailure = useFailureSnackbar();
   const { mutateAsync: removeEntry } = useRemoveChecklistItem();
   const { mutateAsync: restoreEntry } = useRestoreChecklistItem();
-  const confirmedRemoval = useRemoveChecklistItem();
-  const [entryToConfirm, setEntryToConfirm] = useState<EditableEntry | null>(
-    null,
+  const { input, openDialog, dialog } = useConfirmation(
+    useRemoveChecklistItem(),
   );
 
   const onRemove = useCallback(
     async (entry: EditableEntry) => {
       if (!isPlainItem(entry)) {
-        setEntryToConfirm(entry);
+        openDialog(entry);
         return;
       }
       try {
@@ -82,26 +82,12 @@ export function useEntryRemoval() {
         showFailure(error);
       }
     },
-    [removeEntry, restoreEntry, showFailure, showSnackbar, t],
+    [openDialog, removeEntry, restoreEntry, showFailure, showSnackbar, t],
   );
-
-  function closeDialog() {
-    setEntryToConfirm(null);
-    confirmedRemoval.reset();
-  }
 
   return {
     onRemove,
     /** The props of RemoveItemDialog. */
-    dialog: {
-      entry: entryToConfirm,
-      busy: confirmedRemoval.isPending,
-      error: confirmedRemoval.error
-        ? describeError(confirmedRemoval.error, t)
-        : undefined,
-      onConfirm: (entry: EditableEntry) =>
-        confirmedRemoval.mutate(entry, { onSuccess: closeDialog }),
-      onClose: closeDialog,
-    },
+    dialog: { ...dialog, entry: input },
   };
 }
