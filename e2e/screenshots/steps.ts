@@ -18,7 +18,7 @@ export function getControl(
   return page.getByRole(role, { name: resolveLabel(label), exact }).last();
 }
 
-export function tap(label: Label, role?: Role): Step {
+export function tapControl(label: Label, role?: Role): Step {
   return context => getControl(context, label, role).click();
 }
 
@@ -96,5 +96,5 @@ export const expectSkeleton = expectControl('ui.loading', 'progressbar');
 export const expectLoadError = expectText('ui.errorTitle');
 export const expectDeleted = expectText('common.deleted.title');
 export const expectSaveError = expectText('common.errors.storageFull');
-export const tapBack = tap('common.actions.back');
-export const tapSave = tap('common.actions.save');
+export const tapBack = tapControl('common.actions.back');
+export const tapSave = tapControl('common.actions.save');

@@ -8,7 +8,7 @@ import {
   chooseFile,
   expectControl,
   expectText,
-  tap,
+  tapControl,
   tapRow,
 } from '../steps';
 import { TO_SETTINGS, TO_VISIT } from './paths';
@@ -90,7 +90,7 @@ export const BACKUP_SCENES: Scenes = {
       importFile(zipBackup()),
       expectSummary,
       addFault('stalledDatabase'),
-      tap('common.actions.confirm'),
+      tapControl('common.actions.confirm'),
       expectText('backup.import.progress'),
     ],
   },

@@ -8,29 +8,35 @@ import {
   expectModal,
   expectSaveError,
   expectText,
-  tap,
+  tapControl,
   tapBack,
   tapSave,
 } from '../steps';
 import { createFallbackScenes, PERSON, TO_VISIT, VISIT_ID } from './paths';
 
-const openMarkedPhoto = tap(t => t('visits.photos.markedPhoto', { number: 1 }));
+const openMarkedPhoto = tapControl(t =>
+  t('visits.photos.markedPhoto', { number: 1 }),
+);
 const expectCanvas: Step = ({ page }) => page.locator('canvas').waitFor();
 const TO_MARKUP = [...TO_VISIT, openMarkedPhoto, expectCanvas];
-const TO_SIGNATURE = [...TO_VISIT, tap('visits.addAttendee'), expectCanvas];
+const TO_SIGNATURE = [
+  ...TO_VISIT,
+  tapControl('visits.addAttendee'),
+  expectCanvas,
+];
 const TO_SIGNED = [
   ...TO_SIGNATURE,
-  tap(PERSON, 'radio'),
+  tapControl(PERSON, 'radio'),
   drawOn('signatures.pad'),
 ];
-const TO_ATTENDEE = [...TO_VISIT, tap(PERSON), expectModal];
+const TO_ATTENDEE = [...TO_VISIT, tapControl(PERSON), expectModal];
 
 export const DRAWING_SCENES: Scenes = {
   markup: { steps: TO_MARKUP },
   'markup-original': {
     steps: [
       ...TO_MARKUP,
-      tap('photos.versions.original', 'radio'),
+      tapControl('photos.versions.original', 'radio'),
       expectCanvas,
     ],
   },
@@ -53,7 +59,7 @@ export const DRAWING_SCENES: Scenes = {
   'markup-not-saved': {
     steps: [
       ...TO_MARKUP,
-      tap('common.actions.clear'),
+      tapControl('common.actions.clear'),
       addFault('fullStorage'),
       tapSave,
       expectSaveError,
@@ -62,13 +68,13 @@ export const DRAWING_SCENES: Scenes = {
   'markup-discard': {
     steps: [
       ...TO_MARKUP,
-      tap('common.actions.clear'),
-      tap('common.actions.close'),
+      tapControl('common.actions.clear'),
+      tapControl('common.actions.close'),
       expectModal,
     ],
   },
   'markup-delete': {
-    steps: [...TO_MARKUP, tap('photos.delete.action'), expectModal],
+    steps: [...TO_MARKUP, tapControl('photos.delete.action'), expectModal],
   },
 
   'markup-deleted': {
@@ -93,13 +99,13 @@ export const DRAWING_SCENES: Scenes = {
     scrollTo: 'projects.location.denied',
   },
   'signature-directory': {
-    steps: [...TO_SIGNATURE, tap('signatures.directory'), expectModal],
+    steps: [...TO_SIGNATURE, tapControl('signatures.directory'), expectModal],
   },
   'signature-not-saved': {
     steps: [
       ...TO_SIGNED,
       addFault('fullStorage'),
-      tap('common.actions.confirm'),
+      tapControl('common.actions.confirm'),
       expectSaveError,
     ],
   },
@@ -107,14 +113,14 @@ export const DRAWING_SCENES: Scenes = {
 
   ...createFallbackScenes('signature', {
     path: TO_VISIT,
-    open: tap('visits.addAttendee'),
+    open: tapControl('visits.addAttendee'),
   }),
 
   attendee: { steps: TO_ATTENDEE },
   'attendee-delete': {
     steps: [
       ...TO_ATTENDEE,
-      tap('signatures.delete.action'),
+      tapControl('signatures.delete.action'),
       expectControl('common.actions.delete'),
     ],
   },

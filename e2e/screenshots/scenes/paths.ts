@@ -8,7 +8,7 @@ import {
   expectLoadError,
   expectSkeleton,
   expectText,
-  tap,
+  tapControl,
 } from '../steps';
 
 export const EMPTY = { data: 'empty' } as const;
@@ -18,15 +18,15 @@ export const VISIT_ID = 'PS-003-visit-12';
 export const PERSON = PEOPLE.noura.name;
 
 export const TO_PROJECTS = [expectControl(PROJECT)];
-export const TO_PROJECT = [tap(PROJECT), expectControl(VISIT)];
+export const TO_PROJECT = [tapControl(PROJECT), expectControl(VISIT)];
 export const TO_VISIT = [
-  tap(PROJECT),
-  tap(VISIT),
+  tapControl(PROJECT),
+  tapControl(VISIT),
   expectText('signatures.attendees'),
 ];
-export const TO_PEOPLE = [tap('common.tabs.people', 'tab')];
+export const TO_PEOPLE = [tapControl('common.tabs.people', 'tab')];
 export const TO_SETTINGS = [
-  tap('common.tabs.settings', 'tab'),
+  tapControl('common.tabs.settings', 'tab'),
   expectText('settings.privacy'),
 ];
 

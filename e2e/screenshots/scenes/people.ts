@@ -8,7 +8,7 @@ import {
   expectText,
   fillField,
   searchFor,
-  tap,
+  tapControl,
   tapFirst,
   tapSave,
 } from '../steps';
@@ -23,12 +23,12 @@ import {
 
 const TO_PERSON = [
   ...TO_PEOPLE,
-  tap(PERSON),
+  tapControl(PERSON),
   expectControl('people.delete.action'),
 ];
 const TO_LINK = [
   ...TO_PROJECT,
-  tap('people.link.title'),
+  tapControl('people.link.title'),
   expectText('people.link.linked'),
 ];
 /** The row comes before its call button, whose name has the person's too. */
@@ -49,7 +49,7 @@ export const PEOPLE_SCENES: Scenes = {
   },
   ...createFallbackScenes('people', {
     path: TO_PROJECTS,
-    open: tap('common.tabs.people', 'tab'),
+    open: tapControl('common.tabs.people', 'tab'),
   }),
 
   person: { steps: TO_PERSON },
@@ -57,7 +57,7 @@ export const PEOPLE_SCENES: Scenes = {
   'person-new-invalid': {
     steps: [
       ...TO_PEOPLE,
-      tap('people.add'),
+      tapControl('people.add'),
       fillField('people.form.email', 'noura@'),
       tapSave,
       expectText('common.validation.email'),
@@ -73,23 +73,23 @@ export const PEOPLE_SCENES: Scenes = {
     ],
   },
   'person-delete': {
-    steps: [...TO_PERSON, tap('people.delete.action'), expectModal],
+    steps: [...TO_PERSON, tapControl('people.delete.action'), expectModal],
   },
 
   ...createFallbackScenes('person', {
     path: [...TO_PEOPLE, expectControl(PERSON)],
-    open: tap(PERSON),
+    open: tapControl(PERSON),
     deletion: 'DELETE FROM people',
   }),
 
   'link-person': { steps: TO_LINK },
   'link-person-role': {
-    steps: [...TO_LINK, tap(PEOPLE.huda.name), expectModal],
+    steps: [...TO_LINK, tapControl(PEOPLE.huda.name), expectModal],
   },
   'link-person-new': {
     steps: [
       ...TO_LINK,
-      tap('people.link.addNew'),
+      tapControl('people.link.addNew'),
       expectControl('people.form.saveAndLink'),
     ],
   },
@@ -97,14 +97,14 @@ export const PEOPLE_SCENES: Scenes = {
   'linked-person-role': {
     steps: [
       ...TO_LINKED,
-      tap('people.role.edit'),
+      tapControl('people.role.edit'),
       expectText('people.role.hint'),
     ],
   },
   'linked-person-unlink': {
     steps: [
       ...TO_LINKED,
-      tap('people.unlink.action'),
+      tapControl('people.unlink.action'),
       expectText('people.unlink.message'),
     ],
   },

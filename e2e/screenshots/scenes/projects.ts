@@ -9,7 +9,7 @@ import {
   expectText,
   fillField,
   searchFor,
-  tap,
+  tapControl,
   tapBack,
   tapSave,
 } from '../steps';
@@ -22,10 +22,10 @@ import {
 } from './paths';
 
 const DELETION = "DELETE FROM projects WHERE id = 'PS-003'";
-const TO_NEW = [tap('projects.list.add')];
+const TO_NEW = [tapControl('projects.list.add')];
 const TO_EDIT = [
-  tap(PROJECT),
-  tap('projects.form.editTitle'),
+  tapControl(PROJECT),
+  tapControl('projects.form.editTitle'),
   expectControl('projects.deletion.action'),
 ];
 const TO_FIRST_PROJECT = [
@@ -34,8 +34,8 @@ const TO_FIRST_PROJECT = [
   tapSave,
   expectText('projects.timeline.emptyMessage'),
 ];
-const openIssues = tap(t => t('common.counts.openIssues', { count: 1 }));
-const locate = tap('projects.location.use');
+const openIssues = tapControl(t => t('common.counts.openIssues', { count: 1 }));
+const locate = tapControl('projects.location.use');
 
 export const PROJECT_SCENES: Scenes = {
   projects: { steps: TO_PROJECTS },
@@ -46,7 +46,7 @@ export const PROJECT_SCENES: Scenes = {
   },
   'projects-stale': {
     steps: [
-      tap(t => t('projects.list.staleBanner', { count: 2 })),
+      tapControl(t => t('projects.list.staleBanner', { count: 2 })),
       expectText('projects.list.needsVisit'),
     ],
   },
@@ -66,19 +66,19 @@ export const PROJECT_SCENES: Scenes = {
   'project-timeline': { steps: TO_PROJECT, scrollTo: 'projects.detail.visits' },
   'project-empty': { query: EMPTY, steps: TO_FIRST_PROJECT },
   'project-completed': {
-    steps: [tap(/SB-07/), expectText('projects.detail.completedDetail')],
+    steps: [tapControl(/SB-07/), expectText('projects.detail.completedDetail')],
   },
   'project-no-maps': {
     query: { maps: 'missing' },
     steps: [
       ...TO_PROJECT,
-      tap('projects.detail.openInMaps'),
+      tapControl('projects.detail.openInMaps'),
       expectText('projects.detail.noMapsApp'),
     ],
   },
   ...createFallbackScenes('project', {
     path: TO_PROJECTS,
-    open: tap(PROJECT),
+    open: tapControl(PROJECT),
     deletion: DELETION,
   }),
 
@@ -119,11 +119,11 @@ export const PROJECT_SCENES: Scenes = {
   },
   ...createFallbackScenes('project-edit', {
     path: TO_PROJECT,
-    open: tap('projects.form.editTitle'),
+    open: tapControl('projects.form.editTitle'),
     deletion: DELETION,
   }),
   'project-delete': {
-    steps: [...TO_EDIT, tap('projects.deletion.action'), expectModal],
+    steps: [...TO_EDIT, tapControl('projects.deletion.action'), expectModal],
   },
 
   issues: {
@@ -133,7 +133,7 @@ export const PROJECT_SCENES: Scenes = {
     steps: [
       ...TO_PROJECT,
       openIssues,
-      tap(t => t('common.issue.lastRecorded', { number: 12 })),
+      tapControl(t => t('common.issue.lastRecorded', { number: 12 })),
       expectText('signatures.attendees'),
       ({ page }) => page.getByRole('checkbox').last().click(),
       tapBack,
@@ -144,7 +144,7 @@ export const PROJECT_SCENES: Scenes = {
   'new-visit': {
     steps: [
       ...TO_PROJECT,
-      tap('projects.detail.newVisit'),
+      tapControl('projects.detail.newVisit'),
       expectText('visitTypes.newVisit.lastUsed'),
     ],
   },
@@ -152,7 +152,7 @@ export const PROJECT_SCENES: Scenes = {
     query: EMPTY,
     steps: [
       ...TO_FIRST_PROJECT,
-      tap('projects.detail.newVisit'),
+      tapControl('projects.detail.newVisit'),
       expectText('visitTypes.newVisit.templateHint'),
     ],
   },
@@ -160,7 +160,7 @@ export const PROJECT_SCENES: Scenes = {
     steps: [
       ...TO_PROJECT,
       addFault('stalledDatabase'),
-      tap('projects.detail.newVisit'),
+      tapControl('projects.detail.newVisit'),
       expectSkeleton,
     ],
   },
@@ -168,8 +168,8 @@ export const PROJECT_SCENES: Scenes = {
     steps: [
       ...TO_PROJECT,
       addFault('fullStorage'),
-      tap('projects.detail.newVisit'),
-      tap(t => t('visitTypes.newVisit.lastUsed')),
+      tapControl('projects.detail.newVisit'),
+      tapControl(t => t('visitTypes.newVisit.lastUsed')),
       expectSaveError,
     ],
   },

@@ -5,7 +5,7 @@ import {
   expectModal,
   expectText,
   fillField,
-  tap,
+  tapControl,
   tapFirst,
   tapRow,
   tapSave,
@@ -37,7 +37,7 @@ export const SETTINGS_SCENES: Scenes = {
   },
   ...createFallbackScenes('settings', {
     path: TO_PROJECTS,
-    open: tap('common.tabs.settings', 'tab'),
+    open: tapControl('common.tabs.settings', 'tab'),
   }),
   'prepared-by': {
     steps: [
@@ -63,7 +63,7 @@ export const SETTINGS_SCENES: Scenes = {
   'visit-type-new-invalid': {
     steps: [
       ...TO_TYPES,
-      tap('visitTypes.newType'),
+      tapControl('visitTypes.newType'),
       tapSave,
       expectText('common.validation.required'),
     ],
@@ -72,7 +72,7 @@ export const SETTINGS_SCENES: Scenes = {
     statements: ['DELETE FROM projects'],
     steps: [
       ...TO_TYPE,
-      tap('visitTypes.editor.delete'),
+      tapControl('visitTypes.editor.delete'),
       expectModal,
       expectControl('common.actions.delete'),
     ],

@@ -8,7 +8,7 @@ import {
   expectModal,
   expectText,
   fillField,
-  tap,
+  tapControl,
   tapFirst,
   tapRow,
 } from '../steps';
@@ -28,7 +28,7 @@ const CLEAR_VISIT = [
 ];
 const TO_EDITOR = [
   ...TO_VISIT,
-  tap('common.actions.edit'),
+  tapControl('common.actions.edit'),
   expectText('visitTypes.items.hint'),
 ];
 const TO_FAILED_PHOTO = [
@@ -40,8 +40,8 @@ const TO_FAILED_PHOTO = [
   })),
   expectText('visits.photos.unreadable'),
 ];
-const tickIssue = tap(FLANGE_LABEL, 'checkbox');
-const shareReport = tap('reports.share');
+const tickIssue = tapControl(FLANGE_LABEL, 'checkbox');
+const shareReport = tapControl('reports.share');
 
 export const VISIT_SCENES: Scenes = {
   visit: { steps: TO_VISIT },
@@ -59,7 +59,7 @@ export const VISIT_SCENES: Scenes = {
   'visit-new-item': {
     steps: [
       ...TO_VISIT,
-      tap('visitTypes.items.add'),
+      tapControl('visitTypes.items.add'),
       fillField('visitTypes.items.newItem', 'PRV-2'),
     ],
   },
@@ -89,7 +89,7 @@ export const VISIT_SCENES: Scenes = {
   'visit-photo-remove': {
     steps: [
       ...TO_FAILED_PHOTO,
-      tap(t => t('visits.photos.remove', { number: 7 })),
+      tapControl(t => t('visits.photos.remove', { number: 7 })),
       expectModal,
     ],
   },
@@ -103,7 +103,7 @@ export const VISIT_SCENES: Scenes = {
   },
   'visit-camera-denied': {
     query: { camera: 'denied' },
-    steps: [...TO_VISIT, tap('visits.camera'), expectModal],
+    steps: [...TO_VISIT, tapControl('visits.camera'), expectModal],
   },
   'visit-date': {
     steps: [...TO_VISIT, tapRow('visits.date.change'), expectModal],
@@ -116,19 +116,19 @@ export const VISIT_SCENES: Scenes = {
     ],
   },
   'visit-menu': {
-    steps: [...TO_VISIT, tap('visits.moreActions'), expectModal],
+    steps: [...TO_VISIT, tapControl('visits.moreActions'), expectModal],
   },
   'visit-delete': {
     steps: [
       ...TO_VISIT,
-      tap('visits.moreActions'),
-      tap('visits.delete.action'),
+      tapControl('visits.moreActions'),
+      tapControl('visits.delete.action'),
       expectControl('common.actions.delete'),
     ],
   },
   ...createFallbackScenes('visit', {
     path: TO_PROJECT,
-    open: tap(VISIT),
+    open: tapControl(VISIT),
     deletion: `DELETE FROM visits WHERE id = '${VISIT_ID}'`,
   }),
 
@@ -146,7 +146,7 @@ export const VISIT_SCENES: Scenes = {
 
   ...createFallbackScenes('checklist-edit', {
     path: TO_VISIT,
-    open: tap('common.actions.edit'),
+    open: tapControl('common.actions.edit'),
   }),
 
   'report-progress': {
