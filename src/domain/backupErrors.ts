@@ -1,5 +1,3 @@
-import { StorageFullError } from './errors';
-
 type BackupRefusalReason =
   | 'unreadableFile'
   | 'notZip'
@@ -32,14 +30,5 @@ export class IncompleteBackupError extends BackupRefusedError {
       'missingFiles',
       `archive lacks ${mediaPaths.length} referenced files, first ${mediaPaths[0]}`,
     );
-  }
-}
-
-/** An export or import was not started, because it would not fit. */
-export class StorageShortfallError extends StorageFullError {
-  name = 'StorageShortfallError';
-
-  constructor(readonly shortfallByteCount: number) {
-    super(`free space is ${shortfallByteCount} bytes short`);
   }
 }

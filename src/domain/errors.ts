@@ -6,6 +6,15 @@ export class StorageFullError extends Error {
   name = 'StorageFullError';
 }
 
+/** An export or import was not started, because it would not fit. */
+export class StorageShortfallError extends StorageFullError {
+  name = 'StorageShortfallError';
+
+  constructor(readonly shortfallByteCount: number) {
+    super(`free space is ${shortfallByteCount} bytes short`);
+  }
+}
+
 /** A write would take a visit past one of VISIT_LIMITS. */
 export class VisitLimitError extends Error {
   name = 'VisitLimitError';

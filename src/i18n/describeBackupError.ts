@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 import {
   BackupRefusedError,
   IncompleteBackupError,
-  StorageShortfallError,
 } from '../domain/backupErrors';
 import { BACKUP_LIMITS } from '../domain/backupFormat';
+import { StorageShortfallError } from '../domain/errors';
 import { describeError } from './describeError';
 
 const BYTES_PER_MEGABYTE = 1_000_000;

@@ -6,7 +6,7 @@ import {
   ShareSheetError,
   UnsavedPhotosError,
   UnsavedTextError,
-} from '../domain/report';
+} from '../domain/reportErrors';
 import { describeError } from './describeError';
 
 export function describeReportError(error: unknown, t: TFunction): string {

@@ -1,5 +1,4 @@
-import { StorageShortfallError } from '../domain/backupErrors';
-import { StorageFullError } from '../domain/errors';
+import { StorageFullError, StorageShortfallError } from '../domain/errors';
 import type { FileStore } from '../services/fileStore';
 
 /** Leaves room for the database's own writes; free space is only an estimate. */

@@ -60,7 +60,7 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
       `${archivePath}.new`,
     );
 
-    await expect(creating).rejects.toBeDefined();
+    await expect(creating).rejects.toHaveProperty('message');
   });
 
   test('archiving to a full disk rejects with StorageFullError', async () => {
@@ -85,7 +85,9 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
   test('listing a file that is not a zip rejects', async () => {
     const path = await writeCacheFile(services, 'notes.txt', 'not an archive');
 
-    await expect(services.archiver.listEntries(path)).rejects.toBeDefined();
+    await expect(services.archiver.listEntries(path)).rejects.toHaveProperty(
+      'message',
+    );
   });
 
   test('extraction creates the directories of its entries', async () => {
@@ -126,7 +128,7 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
       zipSync({ '../outside': strToU8('a') }),
     );
 
-    await expect(extractBackup()).rejects.toBeDefined();
+    await expect(extractBackup()).rejects.toHaveProperty('message');
 
     expect(
       await services.fileStore.getByteCount(

@@ -72,13 +72,13 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
   test('reading a missing file rejects', async () => {
     await expect(
       fileStore.readFile(`${directory}/missing`, 'utf8'),
-    ).rejects.toBeDefined();
+    ).rejects.toHaveProperty('message');
   });
 
   test('a write without its parent directory rejects', async () => {
     await expect(
       fileStore.writeFile(`${directory}/missing/a`, 'a', 'utf8'),
-    ).rejects.toBeDefined();
+    ).rejects.toHaveProperty('message');
   });
 
   test('a write to a full disk rejects with StorageFullError', async () => {
@@ -147,7 +147,7 @@ describe.each(IMPLEMENTATIONS)('$name', ({ startServices }) => {
 
     await expect(
       fileStore.moveFile(`${directory}/a`, `${directory}/missing/b`),
-    ).rejects.toBeDefined();
+    ).rejects.toHaveProperty('message');
 
     expect(await fileStore.getByteCount(`${directory}/a`)).toBe(3);
   });

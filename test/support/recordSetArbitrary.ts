@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { PERSON_KINDS, PROJECT_STATUSES } from '../../src/domain/entities';
 
 const optional = arbitrary => fc.option(arbitrary, { freq: 3 });
-const rowsOf = (fields, minLength = 0) =>
+const createRowsArbitrary = (fields, minLength = 0) =>
   fc.array(fc.record(fields), { minLength, maxLength: 3 });
 
 /** Short enough for the smallest text limit. */
@@ -32,7 +32,7 @@ const visitFields = {
   utcOffsetMinutes,
   notes: optional(text),
   location,
-  checklistItems: rowsOf({
+  checklistItems: createRowsArbitrary({
     label: text,
     done: fc.boolean(),
     doneAt: optional(dateTime),
@@ -40,7 +40,7 @@ const visitFields = {
     issueId: optional(fc.uuid()),
     note: optional(text),
   }),
-  photos: rowsOf({
+  photos: createRowsArbitrary({
     isMarked: fc.boolean(),
     hasItem: fc.boolean(),
     caption: optional(text),
@@ -48,7 +48,7 @@ const visitFields = {
     width: fc.integer({ min: 1, max: 2048 }),
     height: fc.integer({ min: 1, max: 2048 }),
   }),
-  attendances: rowsOf({
+  attendances: createRowsArbitrary({
     hasPerson: fc.boolean(),
     name: text,
     role: optional(text),
@@ -61,7 +61,7 @@ const visitFields = {
 };
 
 const recordTree = fc.record({
-  projects: rowsOf({
+  projects: createRowsArbitrary({
     name: text,
     code: optional(text),
     description: optional(text),
@@ -73,18 +73,18 @@ const recordTree = fc.record({
     lastVisitAt: fc.constant(null),
     lastVisitNumber: fc.nat(20),
     role: optional(text),
-    visits: rowsOf(visitFields),
+    visits: createRowsArbitrary(visitFields),
   }),
-  visitTypes: rowsOf(
+  visitTypes: createRowsArbitrary(
     {
       name: text,
       archived: fc.boolean(),
       sortOrder: fc.integer(),
-      items: rowsOf({ label: text, sortOrder: fc.integer() }),
+      items: createRowsArbitrary({ label: text, sortOrder: fc.integer() }),
     },
     1,
   ),
-  people: rowsOf({
+  people: createRowsArbitrary({
     name: text,
     kind: fc.constantFrom(...PERSON_KINDS),
     company: optional(text),

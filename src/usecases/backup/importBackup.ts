@@ -21,7 +21,7 @@ import { extractMedia, moveMedia } from './extractMedia';
 import type { InspectedBackup } from './inspectBackup';
 
 /** Drops what is held in memory for the replaced records. */
-async function forgetReplacedRecords(runtime: AppRuntime): Promise<void> {
+async function resetMemoryState(runtime: AppRuntime): Promise<void> {
   const { photos } = runtime.photoQueue.state.getState();
   runtime.autosave.discardDrafts();
   runtime.photoQueue.state.setState({ photos: [] });
@@ -53,7 +53,7 @@ async function replaceData(
       await deletePendingDeletions(transaction, [newName]);
       await insertPendingDeletions(transaction, [oldName]);
     });
-    await forgetReplacedRecords(runtime);
+    await resetMemoryState(runtime);
   } finally {
     await attemptDrain(runtime);
   }

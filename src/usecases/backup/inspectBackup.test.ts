@@ -13,8 +13,8 @@ import {
 } from '../../../test/support/backups';
 import { createDevice } from '../../../test/support/device';
 import { createJpeg } from '../../../test/support/images';
-import { StorageShortfallError } from '../../domain/backupErrors';
 import { BACKUP_LIMITS } from '../../domain/backupFormat';
+import { StorageShortfallError } from '../../domain/errors';
 import { pickBackupFile } from './inspectBackup';
 
 let device;

@@ -8,6 +8,7 @@ import {
 } from '../../../test/support/backups';
 import { createJpeg } from '../../../test/support/images';
 import { readRecords } from '../../../test/support/records';
+import { StorageFullError } from '../../domain/errors';
 import { updateVisit } from '../../repositories/visits';
 import { cleanUpAtLaunch } from '../launch/cleanUpAtLaunch';
 import { pickPhotos } from '../photos/addPhotos';
@@ -143,7 +144,9 @@ describe('import', () => {
     typeNotes().mockRejectedValue(new Error('EIO'));
     device.services.fileStore.failNextWrite({ pathPattern: /\.png$/ });
 
-    await expect(importArchive(device, archive)).rejects.toThrow();
+    await expect(importArchive(device, archive)).rejects.toThrow(
+      StorageFullError,
+    );
 
     expect(device.runtime.autosave.getDraftTexts().get('notes')).toBe(NOTES);
   });

@@ -23,7 +23,7 @@ function createDeviceWithItems(checklistItems) {
 }
 
 /** Flags a ticked item of the second visit, beside `otherItems`, and resolves to it as stored. */
-async function flagBeside(otherItems, label = leak.label) {
+async function flagItemAmong(otherItems, label = leak.label) {
   const item = buildChecklistItem(secondVisit, {
     label,
     done: true,
@@ -37,7 +37,7 @@ async function flagBeside(otherItems, label = leak.label) {
 }
 
 test('flagging gives an item an issue and unticks it', async () => {
-  expect(await flagBeside([])).toMatchObject({
+  expect(await flagItemAmong([])).toMatchObject({
     issueId: expect.any(String),
     done: false,
     doneAt: null,
@@ -45,7 +45,7 @@ test('flagging gives an item an issue and unticks it', async () => {
 });
 
 test('a flagged item joins an open issue whose label differs only in case, spaces and digit script', async () => {
-  const item = await flagBeside(
+  const item = await flagItemAmong(
     [buildChecklistItem(firstVisit, leak)],
     'FLANGE  ٢',
   );
@@ -60,7 +60,7 @@ test.each([
 ])(
   'a flagged item does not join an issue that %s',
   async (_case, otherItem) => {
-    const item = await flagBeside([otherItem]);
+    const item = await flagItemAmong([otherItem]);
 
     expect(item.issueId).toEqual(expect.not.stringMatching('leak'));
   },

@@ -26,7 +26,9 @@ test('a file whose row could not be stored is deleted', async () => {
   const device = createDevice();
   const writeRows = () => Promise.reject(new Error('constraint failed'));
 
-  await expect(addPhotoFile(device, { writeRows })).rejects.toThrow();
+  await expect(addPhotoFile(device, { writeRows })).rejects.toThrow(
+    'constraint failed',
+  );
 
   expect(listMediaFiles(device)).toEqual([]);
 });

@@ -174,7 +174,9 @@ describe('when nothing could be shown', () => {
   test('a failed notification is sent by the next check', async () => {
     const device = await createDeviceAt(STALE_AT);
     device.services.notifier.outcome = new Error('channel unavailable');
-    await expect(runStaleCheck(device.runtime)).rejects.toThrow();
+    await expect(runStaleCheck(device.runtime)).rejects.toThrow(
+      'channel unavailable',
+    );
 
     device.services.notifier.outcome = 'shown';
 

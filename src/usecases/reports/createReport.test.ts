@@ -12,7 +12,7 @@ import {
   ReportCancelledError,
   UnsavedPhotosError,
   UnsavedTextError,
-} from '../../domain/report';
+} from '../../domain/reportErrors';
 import { cleanUpAtLaunch } from '../launch/cleanUpAtLaunch';
 import { pickPhotos } from '../photos/addPhotos';
 import { createReport } from './createReport';

@@ -4,7 +4,7 @@ import {
   PdfConversionError,
   PdfTimeoutError,
   ShareSheetError,
-} from '../../domain/report';
+} from '../../domain/reportErrors';
 import { resolveLanguage } from '../../i18n/language';
 import { renderReport } from '../../reports/renderReport';
 import { formatReportName } from '../../reports/reportName';

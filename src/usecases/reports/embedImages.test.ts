@@ -37,7 +37,7 @@ function createNoise(width, height, channels) {
 }
 
 /** Makes every resized photo weigh one byte a pixel. */
-function useIncompressiblePhotos({ services: { imageResizer, fileStore } }) {
+function stubIncompressibleResize({ services: { imageResizer, fileStore } }) {
   imageResizer.resizeImage = async (_sourcePath, { maxSidePx }) => {
     const path = `${fileStore.cacheDirectory}/${randomUUID()}.jpg`;
     fs.writeFileSync(path, Buffer.alloc(maxSidePx ** 2));
@@ -137,7 +137,7 @@ test('a visit of 300 incompressible photos holds all of them within 20 MB', asyn
   const { device, subject } = await seedVisit({
     buildTables: visit => ({ photos: buildMany(300, () => buildPhoto(visit)) }),
   });
-  useIncompressiblePhotos(device);
+  stubIncompressibleResize(device);
 
   const { images } = await printReport(device, subject);
 
@@ -157,7 +157,7 @@ test('a project of 40 visits holds 160 incompressible photos within 20 MB', asyn
       return { visits, photos };
     },
   });
-  useIncompressiblePhotos(device);
+  stubIncompressibleResize(device);
 
   const { images } = await printReport(device, { projectId: project.id });
 

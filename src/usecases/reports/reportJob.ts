@@ -1,5 +1,5 @@
 import type { ReportProgress } from '../../domain/report';
-import { ReportCancelledError } from '../../domain/report';
+import { ReportCancelledError } from '../../domain/reportErrors';
 
 export interface ReportJob {
   signal?: AbortSignal;

@@ -4,7 +4,7 @@ import {
   InvalidTextError,
   UnsavedPhotosError,
   UnsavedTextError,
-} from '../../domain/report';
+} from '../../domain/reportErrors';
 import { findVisit } from '../../repositories/visits';
 import type { AppRuntime } from '../../runtime';
 import { waitForPendingWork } from '../waitForPendingWork';
