@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { useStore } from 'zustand';
 import { useRuntime } from '../context/RuntimeContext';
 import { useVisitEdits } from './useVisitEdits';
-import { createInputErrorMap } from '../i18n/describeError';
+import { describeInputError } from '../i18n/describeError';
 import type { AppRuntime } from '../runtime';
 import type { SaveStatus } from '../usecases/autosave/autosave';
 import { useVisitEditWriter } from './useVisitEditWriter';
@@ -30,7 +30,6 @@ export function useAutosavedText<Value>({
   const writeEdit = useVisitEditWriter();
   const typedText = useStore(edits.state, state => state.texts.get(recordId));
   const value = typedText?.text ?? storedText ?? '';
-  const { error } = schema.safeParse(value, { error: createInputErrorMap(t) });
 
   function onChangeText(text: string) {
     const result = schema.safeParse(text);
@@ -45,7 +44,7 @@ export function useAutosavedText<Value>({
 
   return {
     value,
-    error: error?.issues[0]?.message,
+    error: describeInputError(schema, value, t),
     onChangeText,
     onBlur: () => void autosave.flush(),
   };

@@ -1,19 +1,11 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { appendItem } from '../usecases/checklist/editChecklist';
 import { setItemDone, setItemNote } from '../usecases/checklist/editItem';
 import { useVisitEdits } from './useVisitEdits';
 import type { ChecklistEntry } from '../domain/summaries';
-import {
-  itemLabelInputSchema,
-  itemNoteInputSchema,
-} from '../domain/visitInput';
-import { createInputErrorMap, describeError } from '../i18n/describeError';
+import { itemNoteInputSchema } from '../domain/visitInput';
 import { flagItem, unflagItem } from '../usecases/checklist/flagItem';
 import { isItemDone } from '../usecases/visits/visitEdits';
 import { useAutosavedText } from './useAutosavedText';
-import { useRecordMutation } from './useRecordMutation';
 import type { VisitWrite } from './useVisitEditWriter';
 import { useVisitEditWriter } from './useVisitEditWriter';
 
@@ -75,44 +67,4 @@ export function useItemNote(entry: ChecklistEntry) {
     schema: itemNoteInputSchema,
     write: (runtime, note) => setItemNote(runtime, entry, note),
   });
-}
-
-/** The label being typed under the checklist. */
-export function useNewItem(visitId: string) {
-  const { t } = useTranslation();
-  const { state } = useVisitEdits();
-  const value = useStore(state, ({ newItemLabel }) => newItemLabel);
-  const [submitError, setSubmitError] = useState<string>();
-  const { mutateAsync } = useRecordMutation((runtime, label: string) =>
-    appendItem(runtime, visitId, label),
-  );
-  const result = itemLabelInputSchema.safeParse(value, {
-    error: createInputErrorMap(t),
-  });
-  const isBlank = value.trim() === '';
-
-  function onChangeText(newItemLabel: string) {
-    setSubmitError(undefined);
-    state.setState({ newItemLabel });
-  }
-
-  /** Resolves to whether an item was added. */
-  async function submitLabel(): Promise<boolean> {
-    if (!result.success) {
-      return false;
-    }
-    // The field clears at once, so the next label can be typed during the write.
-    onChangeText('');
-    try {
-      await mutateAsync(result.data);
-      return true;
-    } catch (error) {
-      onChangeText(`${value} ${state.getState().newItemLabel}`.trim());
-      setSubmitError(describeError(error, t));
-      return false;
-    }
-  }
-
-  const inputError = isBlank ? undefined : result.error?.issues[0]?.message;
-  return { value, error: inputError ?? submitError, onChangeText, submitLabel };
 }

@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { VISIT_LIMITS } from '../domain/limits';
 import { normalizeLine } from '../domain/text';
 import { itemLabelInputSchema } from '../domain/visitInput';
-import { createInputErrorMap } from '../i18n/describeError';
+import { describeInputError } from '../i18n/describeError';
 
 /** The field that adds an item to a checklist of `itemCount` items. */
 export function useNewItemField(itemCount: number) {
@@ -34,11 +34,8 @@ export function useNewItemField(itemCount: number) {
       setError(t('visitTypes.items.limit', { limit }));
       return null;
     }
-    const result = itemLabelInputSchema.safeParse(value, {
-      error: createInputErrorMap(t),
-    });
-    setError(result.error?.issues[0]?.message);
-    return result.data ?? null;
+    setError(describeInputError(itemLabelInputSchema, value, t));
+    return itemLabelInputSchema.safeParse(value).data ?? null;
   }
 
   return {

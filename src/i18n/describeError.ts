@@ -44,3 +44,13 @@ export function createInputErrorMap(t: TFunction): z.core.$ZodErrorMap {
     return t('common.validation.required');
   };
 }
+
+/** Why `schema` refuses the typed `text`; undefined when it accepts it. */
+export function describeInputError(
+  schema: z.ZodType,
+  text: string,
+  t: TFunction,
+): string | undefined {
+  const { error } = schema.safeParse(text, { error: createInputErrorMap(t) });
+  return error?.issues[0]?.message;
+}

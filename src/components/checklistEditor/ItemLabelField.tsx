@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { itemLabelInputSchema } from '../../domain/visitInput';
-import { createInputErrorMap } from '../../i18n/describeError';
+import { describeInputError } from '../../i18n/describeError';
 import { spacing, targetSizes } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { TextField } from '../ui/TextField';
@@ -28,9 +28,7 @@ export function ItemLabelField({
   // The sortable list passes new props one render late, which would move the caret.
   const [value, setValue] = useState(initialText);
   const [isEditing, setIsEditing] = useState(false);
-  const error = itemLabelInputSchema.safeParse(value, {
-    error: createInputErrorMap(t),
-  }).error?.issues[0]?.message;
+  const error = describeInputError(itemLabelInputSchema, value, t);
 
   if (isEditing || error) {
     return (

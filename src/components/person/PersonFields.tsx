@@ -21,14 +21,6 @@ export function PersonFields({
 }: PersonFieldsProps) {
   const { t } = useTranslation();
 
-  function getNextFieldProps(nextField: keyof PersonFormValues) {
-    return {
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => setFocus(nextField),
-    } as const;
-  }
-
   return (
     <>
       <FormTextField
@@ -39,7 +31,7 @@ export function PersonFields({
         label={t('people.form.name')}
         autoCapitalize="words"
         autoCorrect={false}
-        {...getNextFieldProps(showRole ? 'role' : 'company')}
+        onNext={() => setFocus(showRole ? 'role' : 'company')}
       />
       <Controller
         control={control}
@@ -63,7 +55,7 @@ export function PersonFields({
           name="role"
           label={t('people.role.label')}
           hint={t('people.role.hint')}
-          {...getNextFieldProps('company')}
+          onNext={() => setFocus('company')}
         />
       )}
       <FormTextField
@@ -71,7 +63,7 @@ export function PersonFields({
         name="company"
         label={t('people.form.company')}
         autoCapitalize="words"
-        {...getNextFieldProps('phone')}
+        onNext={() => setFocus('phone')}
       />
       <FormTextField
         deferError
@@ -81,7 +73,7 @@ export function PersonFields({
         label={t('people.form.phone')}
         inputMode="tel"
         transformText={normalizeDigits}
-        {...getNextFieldProps('email')}
+        onNext={() => setFocus('email')}
       />
       <FormTextField
         deferError
@@ -92,7 +84,7 @@ export function PersonFields({
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
-        {...getNextFieldProps('notes')}
+        onNext={() => setFocus('notes')}
       />
       <FormTextField
         multiline

@@ -20,7 +20,7 @@ const KEYBOARD_TYPE = Platform.select<TextFieldProps['keyboardType']>({
 
 interface CoordinateFieldProps extends Pick<
   TextFieldProps,
-  'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing' | 'style'
+  'enterKeyHint' | 'onNext' | 'style'
 > {
   control: Control<ProjectInput, unknown, ProjectFields>;
   axis: Axis;

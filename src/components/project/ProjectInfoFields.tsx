@@ -26,9 +26,7 @@ export function ProjectInfoFields({
         label={t('projects.form.name')}
         autoFocus={autoFocus}
         autoCapitalize="words"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('code')}
+        onNext={() => setFocus('code')}
       />
       <FormTextField
         forceLtr
@@ -37,9 +35,7 @@ export function ProjectInfoFields({
         label={t('projects.form.code')}
         autoCapitalize="characters"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('description')}
+        onNext={() => setFocus('description')}
       />
       <SegmentedControl
         showLabel

@@ -22,18 +22,14 @@ export function AttendeeFields<Output>({ form }: AttendeeFieldsProps<Output>) {
         label={t('signatures.name')}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('role')}
+        onNext={() => setFocus('role')}
       />
       <View style={styles.pair}>
         <FormTextField
           control={control}
           name="role"
           label={t('signatures.role')}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('company')}
+          onNext={() => setFocus('company')}
           style={layout.fill}
         />
         <FormTextField

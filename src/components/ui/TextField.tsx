@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   error?: string | null;
   /** A unit after the value, such as "days". */
   suffix?: string;
+  /** Makes the return key "Next", which calls it and keeps the keyboard open. */
+  onNext?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   hint,
   error,
   suffix,
+  onNext,
   style,
   onFocus,
   onBlur,
@@ -35,6 +38,13 @@ export function TextField({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const nextKeyProps =
+    onNext &&
+    ({
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => onNext(),
+    } as const);
 
   return (
     <View style={[styles.field, style]}>
@@ -60,6 +70,7 @@ export function TextField({
       >
         <AppTextInput
           accessibilityHint={error ?? hint}
+          {...nextKeyProps}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

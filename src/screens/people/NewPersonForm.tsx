@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PersonFields } from '../../components/person/PersonFields';
-import { SaveFooter } from '../../components/person/SaveFooter';
 import { DiscardDialog } from '../../components/ui/DiscardDialog';
 import { FormScrollView } from '../../components/ui/FormScrollView';
+import { SaveFooter } from '../../components/ui/SaveFooter';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import { StackHeader } from '../../components/ui/StackHeader';
 import type { PersonInput } from '../../domain/personInput';

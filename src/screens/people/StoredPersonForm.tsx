@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ContactButton } from '../../components/person/ContactButton';
 import { PersonFields } from '../../components/person/PersonFields';
 import { PersonProjects } from '../../components/person/PersonProjects';
-import { SaveFooter } from '../../components/person/SaveFooter';
 import { DiscardDialog } from '../../components/ui/DiscardDialog';
 import { FormScrollView } from '../../components/ui/FormScrollView';
+import { SaveFooter } from '../../components/ui/SaveFooter';
 import { StackHeader } from '../../components/ui/StackHeader';
 import type { LinkedProject } from '../../domain/directory';
 import type { Person } from '../../domain/entities';
@@ -66,13 +66,7 @@ export function StoredPersonForm({ person, projects }: StoredPersonFormProps) {
         ))}
       />
       <FormScrollView
-        footer={
-          <SaveFooter
-            label={t('common.actions.save')}
-            mutation={editPerson}
-            onSave={savePerson}
-          />
-        }
+        footer={<SaveFooter mutation={editPerson} onSave={savePerson} />}
       >
         <PersonFields form={form} />
         <PersonProjects

@@ -1,12 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ProjectInfoFields } from '../../components/project/ProjectInfoFields';
-import { Button } from '../../components/ui/Button';
 import { DiscardDialog } from '../../components/ui/DiscardDialog';
 import { Divider } from '../../components/ui/Divider';
-import { Footer } from '../../components/ui/Footer';
 import { FormScrollView } from '../../components/ui/FormScrollView';
-import { InlineError } from '../../components/ui/InlineError';
+import { SaveFooter } from '../../components/ui/SaveFooter';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import {
   createProjectInput,
@@ -16,7 +14,6 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNotificationPrompt } from '../../hooks/useNotificationPrompt';
 import { useSaveProject } from '../../hooks/useProject';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { describeError } from '../../i18n/describeError';
 import type { StoredProject } from './DeleteProjectButton';
 import { DeleteProjectButton } from './DeleteProjectButton';
 import { ProjectLocationSection } from './ProjectLocationSection';
@@ -57,19 +54,11 @@ export function ProjectForm({ stored }: { stored?: StoredProject }) {
   );
 
   const footer = (
-    <Footer
-      notice={
-        <InlineError message={saving.error && describeError(saving.error, t)} />
-      }
-    >
-      <Button
-        icon="checkmark"
-        label={t('common.actions.save')}
-        disabled={Object.keys(errors).length > 0}
-        busy={saving.isPending || saving.isSuccess}
-        onPress={submitForm}
-      />
-    </Footer>
+    <SaveFooter
+      mutation={saving}
+      disabled={Object.keys(errors).length > 0}
+      onSave={submitForm}
+    />
   );
 
   return (

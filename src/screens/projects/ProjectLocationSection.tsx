@@ -57,9 +57,7 @@ export function ProjectLocationSection({ form }: ProjectLocationSectionProps) {
         control={control}
         name="addressText"
         label={t('projects.form.address')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('coordinates.lat')}
+        onNext={() => setFocus('coordinates.lat')}
       />
       <View style={styles.coordinates}>
         <View style={styles.fields}>
@@ -69,9 +67,7 @@ export function ProjectLocationSection({ form }: ProjectLocationSectionProps) {
             axis="lat"
             onEdit={location.reset}
             onPair={fillCoordinates}
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus('coordinates.lng')}
+            onNext={() => setFocus('coordinates.lng')}
             style={fieldStyle}
           />
           <CoordinateField

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
 import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
 import { DiscardDialog } from '../../components/ui/DiscardDialog';
-import { Footer } from '../../components/ui/Footer';
 import { FormScrollView } from '../../components/ui/FormScrollView';
 import { FormTextField } from '../../components/ui/FormTextField';
-import { InlineError } from '../../components/ui/InlineError';
 import { QueryFallback } from '../../components/ui/QueryFallback';
+import { SaveFooter } from '../../components/ui/SaveFooter';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import type { Settings } from '../../domain/entities';
@@ -16,7 +14,6 @@ import { authorInputSchema } from '../../domain/settingsInput';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { describeError } from '../../i18n/describeError';
 
 function PreparedByForm({ settings }: { settings: Settings }) {
   const { t } = useTranslation();
@@ -37,22 +34,7 @@ function PreparedByForm({ settings }: { settings: Settings }) {
   return (
     <>
       <FormScrollView
-        footer={
-          <Footer
-            notice={
-              update.error && (
-                <InlineError message={describeError(update.error, t)} />
-              )
-            }
-          >
-            <Button
-              icon="checkmark"
-              label={t('common.actions.save')}
-              busy={update.isPending}
-              onPress={() => saveAuthor()}
-            />
-          </Footer>
-        }
+        footer={<SaveFooter mutation={update} onSave={saveAuthor} />}
       >
         <AppText variant="detail" tone="muted">
           {t('settings.author.explanation')}
@@ -63,9 +45,7 @@ function PreparedByForm({ settings }: { settings: Settings }) {
           label={t('settings.author.name')}
           autoCapitalize="words"
           autoComplete="name"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('authorCompany')}
+          onNext={() => setFocus('authorCompany')}
         />
         <FormTextField
           control={control}

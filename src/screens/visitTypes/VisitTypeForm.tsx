@@ -99,9 +99,7 @@ export function VisitTypeForm({ visitType, firstVisit }: VisitTypeFormProps) {
               label={t('visitTypes.editor.name')}
               placeholder={t('visitTypes.editor.namePlaceholder')}
               autoFocus={!visitType}
-              returnKeyType="next"
-              submitBehavior="submit"
-              onSubmitEditing={newItem.focusInput}
+              onNext={newItem.focusInput}
             />
             <SectionHeader
               title={t('visitTypes.editor.checklist')}

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AddItemRow } from '../../components/checklist/AddItemRow';
 import { RemoveQueuedPhotoDialog } from '../../components/media/RemoveQueuedPhotoDialog';
 import type { VisitDetail } from '../../domain/summaries';
-import { useNewItem } from '../../hooks/useChecklistItem';
+import { useAddItemRow } from '../../hooks/useAddItemRow';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import {
   useQueuedPhotos,
@@ -39,7 +39,7 @@ interface NewItemRowProps {
 }
 
 function NewItemRow({ visitId, isChecklistEmpty, onAdded }: NewItemRowProps) {
-  const { submitLabel, ...field } = useNewItem(visitId);
+  const { submitLabel, ...field } = useAddItemRow(visitId);
 
   async function addItem() {
     if (await submitLabel()) {
