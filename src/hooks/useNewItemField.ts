@@ -4,7 +4,7 @@ import type { TextInput } from 'react-native';
 import { VISIT_LIMITS } from '../domain/limits';
 import { normalizeLine } from '../domain/text';
 import { itemLabelInputSchema } from '../domain/visitInput';
-import { describeInputError } from '../i18n/describeError';
+import { describeError, describeInputError } from '../i18n/describeError';
 
 /** The field that adds an item to a checklist of `itemCount` items. */
 export function useNewItemField(itemCount: number) {
@@ -17,6 +17,12 @@ export function useNewItemField(itemCount: number) {
   function setText(text: string) {
     setValue(text);
     setError(undefined);
+  }
+
+  /** Puts back a label whose write failed, before any text typed since. */
+  function restoreLabel(label: string, writeError: unknown) {
+    setValue(typedText => `${label} ${typedText}`.trim());
+    setError(describeError(writeError, t));
   }
 
   function focusInput() {
@@ -41,7 +47,7 @@ export function useNewItemField(itemCount: number) {
   return {
     hasText,
     setText,
-    setError,
+    restoreLabel,
     focusInput,
     parseLabel,
     fieldProps: { ref, value, error, onChangeText: setText },

@@ -11,7 +11,10 @@ import {
   readRecords,
   seedRecords,
 } from '../../../test/support/records';
-import { failStatements } from '../../../test/support/statements';
+import {
+  failStatements,
+  holdFailingStatements,
+} from '../../../test/support/statements';
 
 const project = buildProject();
 const earlierVisit = buildVisit(project);
@@ -74,6 +77,18 @@ test('a failed add keeps the typed text', async () => {
 
   await editor.findText(/could not use the phone’s storage/);
   expect(await editor.findNewItemField()).toHaveDisplayValue('Drainage');
+});
+
+test('a failed add keeps the text that was typed during its write', async () => {
+  const editor = await openEditor();
+  const failWrite = holdFailingStatements(editor.device, /^INSERT/);
+  await editor.addItem('Drainage');
+  await editor.typeNewItem('Kerbs');
+
+  failWrite();
+
+  await editor.findText(/could not use the phone’s storage/);
+  expect(await editor.findNewItemField()).toHaveDisplayValue('Drainage Kerbs');
 });
 
 test('stores a rename that is followed at once by leaving', async () => {

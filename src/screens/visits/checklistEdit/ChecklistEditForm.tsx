@@ -9,7 +9,6 @@ import type { EditableEntry } from '../../../domain/checklistEdit';
 import { useAddChecklistItem } from '../../../hooks/useChecklistEdit';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useNewItemField } from '../../../hooks/useNewItemField';
-import { describeError } from '../../../i18n/describeError';
 import { EntryLabel } from './EntryLabel';
 import { useEntryMove, useEntryRemoval } from './useEntryActions';
 
@@ -46,8 +45,7 @@ export function ChecklistEditForm({
       await addEntry.mutateAsync(label);
       return true;
     } catch (error) {
-      newItem.setText(label);
-      newItem.setError(describeError(error, t));
+      newItem.restoreLabel(label, error);
       return false;
     }
   }
