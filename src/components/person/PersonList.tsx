@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import type { PersonQuery } from '../../domain/directory';
@@ -11,6 +10,7 @@ import { spacing } from '../../theme/tokens';
 import { EmptyState } from '../ui/EmptyState';
 import { ListSkeleton } from '../ui/ListSkeleton';
 import { QueryFallback } from '../ui/QueryFallback';
+import { useScrollReset } from '../ui/useScrollReset';
 import { PersonRow } from './PersonRow';
 
 interface PersonListProps {
@@ -40,11 +40,7 @@ export function PersonList({
   onSelect,
 }: PersonListProps) {
   const { t } = useTranslation();
-  const list = useRef<FlatList<Person>>(null);
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, searchText]);
+  const listRef = useScrollReset<Person>(`${filter}:${searchText}`);
 
   const skeleton = <ListSkeleton shape="row" count={6} />;
   if (!people.data) {
@@ -62,7 +58,7 @@ export function PersonList({
   const linkedIds = new Set(linkedPeople?.map(person => person.id));
   return (
     <FlatList
-      ref={list}
+      ref={listRef}
       testID="person-list"
       data={people.data}
       keyExtractor={person => person.id}

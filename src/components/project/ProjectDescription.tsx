@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/tokens';
-import { Button } from '../ui/Button';
+import { View } from 'react-native';
 import { Paragraphs } from '../ui/Paragraphs';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 
 const PREVIEW_LENGTH = 160;
 const PREVIEW_LINE_COUNT = 3;
@@ -15,7 +13,6 @@ function getPreview(description: string): string {
 
 /** A long description starts collapsed, so that it does not push the visits out of reach. */
 export function ProjectDescription({ description }: { description: string }) {
-  const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const preview = getPreview(description);
   const isLong = preview !== description;
@@ -26,21 +23,11 @@ export function ProjectDescription({ description }: { description: string }) {
         {isLong && !isExpanded ? `${preview.trimEnd()}…` : description}
       </Paragraphs>
       {isLong && (
-        <Button
-          variant="link"
-          label={t(
-            isExpanded
-              ? 'projects.detail.showLess'
-              : 'projects.detail.showMore',
-          )}
+        <ShowMoreButton
+          isExpanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
-          style={styles.toggle}
         />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  toggle: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-});

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 
-interface QueryFallbackProps {
+export interface QueryFallbackProps {
   /** `data` is undefined while loading, and null when the record has been deleted. */
   query: { data: unknown; error: unknown; refetch: () => unknown };
   skeleton: ReactNode;

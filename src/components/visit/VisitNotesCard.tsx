@@ -6,9 +6,9 @@ import { spacing, typography } from '../../theme/tokens';
 import { useFontScale } from '../../theme/useFontScale';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { InlineError } from '../ui/InlineError';
+import { ShowMoreButton } from '../ui/ShowMoreButton';
 
 export interface NoteFieldProps {
   value: string;
@@ -63,12 +63,7 @@ export function VisitNotesCard({
           />
         </View>
         {isCollapsed && (
-          <Button
-            variant="link"
-            label={t('projects.detail.showMore')}
-            onPress={() => setIsCollapsed(false)}
-            style={styles.toggle}
-          />
+          <ShowMoreButton onPress={() => setIsCollapsed(false)} />
         )}
       </Card>
       <InlineError message={error} />
@@ -79,7 +74,6 @@ export function VisitNotesCard({
 const useStyles = createThemedStyles(({ tones }) => ({
   field: { gap: spacing.xs },
   collapsed: { overflow: 'hidden' },
-  toggle: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
   focused: { borderColor: tones.primary.fill },
   invalid: { borderColor: tones.danger.fill },
 }));

@@ -63,8 +63,6 @@ export const projects = {
     openInMaps: 'فتح في الخرائط',
     noMapsApp: 'لا يوجد تطبيق خرائط',
     noCoordinates: 'لا توجد إحداثيات',
-    showMore: 'عرض المزيد',
-    showLess: 'عرض أقل',
     visits: 'الزيارات',
     lastVisit: 'آخر زيارة',
     noLastVisit: 'لا توجد',

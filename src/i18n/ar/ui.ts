@@ -4,4 +4,6 @@ export const ui = {
   loading: 'جارٍ التحميل',
   removeFilter: 'إزالة التصفية: {{label}}',
   required: 'مطلوب',
+  showLess: 'عرض أقل',
+  showMore: 'عرض المزيد',
 };

@@ -60,8 +60,6 @@ export const projects = {
     openInMaps: 'Open in Maps',
     noMapsApp: 'No maps app available',
     noCoordinates: 'No coordinates',
-    showMore: 'Show more',
-    showLess: 'Show less',
     visits: 'Visits',
     lastVisit: 'Last visit',
     noLastVisit: 'None',

@@ -4,4 +4,6 @@ export const ui = {
   loading: 'Loading',
   removeFilter: 'Remove filter: {{label}}',
   required: 'Required',
+  showLess: 'Show less',
+  showMore: 'Show more',
 };

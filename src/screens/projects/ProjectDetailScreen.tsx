@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
+import { DetailFallback } from '../../components/ui/DetailFallback';
 import { Footer } from '../../components/ui/Footer';
 import { IconButton } from '../../components/ui/IconButton';
-import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { StackHeader } from '../../components/ui/StackHeader';
 import { useNow } from '../../hooks/useNow';
@@ -29,17 +28,11 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
 
   if (!query.data) {
     return (
-      <Screen insetBottom>
-        <StackHeader
-          title={t('projects.detail.title')}
-          onBack={navigation.goBack}
-        />
-        <QueryFallback
-          query={query}
-          skeleton={<DetailSkeleton />}
-          onBack={navigation.goBack}
-        />
-      </Screen>
+      <DetailFallback
+        title={t('projects.detail.title')}
+        query={query}
+        onBack={navigation.goBack}
+      />
     );
   }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { TimelineRow } from '../../components/project/TimelineRow';
@@ -8,6 +8,7 @@ import { EmptySection } from '../../components/ui/EmptySection';
 import { ListSkeleton } from '../../components/ui/ListSkeleton';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { SectionHeader } from '../../components/ui/SectionHeader';
+import { useScrollReset } from '../../components/ui/useScrollReset';
 import type { ProjectOverview, TimelineVisit } from '../../domain/summaries';
 import { useProjectTimeline } from '../../hooks/useProject';
 import { spacing } from '../../theme/tokens';
@@ -32,12 +33,8 @@ export function ProjectTimeline({
   const navigation = useNavigation();
   const timeline = useProjectTimeline(project.id);
   const { visitCount, lastVisitNumber } = project;
-  const listRef = useRef<FlatList<TimelineVisit>>(null);
-
   // A new visit is listed first, and can be started from far down the timeline.
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [lastVisitNumber]);
+  const listRef = useScrollReset<TimelineVisit>(lastVisitNumber);
 
   const openVisit = useCallback(
     (visitId: string) => navigation.navigate('VisitDetail', { visitId }),

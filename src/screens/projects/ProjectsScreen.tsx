@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { NoMatchingProjects } from '../../components/project/NoMatchingProjects';
@@ -14,6 +14,7 @@ import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { useScrollReset } from '../../components/ui/useScrollReset';
 import type { ProjectListEntry } from '../../domain/summaries';
 import { useNow } from '../../hooks/useNow';
 import { useProjectList } from '../../hooks/useProjectList';
@@ -32,11 +33,7 @@ export function ProjectsScreen() {
     filter,
     searchText,
   );
-  const listRef = useRef<FlatList<ProjectListEntry>>(null);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter, searchText]);
+  const listRef = useScrollReset<ProjectListEntry>(`${filter}:${searchText}`);
 
   function openNewProject() {
     // A filter or search could hide the project that is about to be created.

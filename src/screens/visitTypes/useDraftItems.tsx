@@ -1,21 +1,18 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import type { EditableItem } from '../../components/checklistEditor/ChecklistEditor';
+import { createRemovalSnackbar } from '../../components/checklistEditor/createRemovalSnackbar';
 import { ItemLabelField } from '../../components/checklistEditor/ItemLabelField';
-import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import { insertAt, moveItem } from '../../domain/arrays';
-import { isolateText } from '../../i18n/bidi';
+import { useScreenSnackbar } from '../useScreenSnackbar';
 
 /** A default checklist that is edited in memory until the form is saved. */
 export function useDraftItems(storedItems: EditableItem[]) {
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  const [items, setItems] = useState(storedItems);
-  const hideUndo = useRef<() => void>(null);
-
   // Undo cannot act once the form has closed.
-  useEffect(() => () => hideUndo.current?.(), []);
+  const showSnackbar = useScreenSnackbar();
+  const [items, setItems] = useState(storedItems);
 
   const renderLabel = useCallback(
     ({ id, label }: EditableItem) => (
@@ -38,16 +35,9 @@ export function useDraftItems(storedItems: EditableItem[]) {
   const onRemove = useCallback(
     (item: EditableItem, index: number) => {
       setItems(current => current.filter(({ id }) => id !== item.id));
-      hideUndo.current = showSnackbar({
-        message: t('visitTypes.items.removed', {
-          label: isolateText(item.label),
-        }),
-        messageLineCount: 2,
-        action: {
-          label: t('common.actions.undo'),
-          onPress: () => setItems(current => insertAt(current, index, item)),
-        },
-      });
+      const restoreItem = () =>
+        setItems(current => insertAt(current, index, item));
+      showSnackbar(createRemovalSnackbar(item.label, restoreItem, t));
     },
     [showSnackbar, t],
   );

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { DetailSkeleton } from '../../components/ui/DetailSkeleton';
+import { DetailFallback } from '../../components/ui/DetailFallback';
 import { Footer } from '../../components/ui/Footer';
 import { IconButton } from '../../components/ui/IconButton';
-import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
 import { useSnackbar } from '../../components/ui/SnackbarProvider';
-import { StackHeader } from '../../components/ui/StackHeader';
 import { VisitEditsProvider } from '../../hooks/useVisitEdits';
 import { VisitLimitError } from '../../domain/errors';
 import { VISIT_LIMITS } from '../../domain/limits';
@@ -102,14 +100,11 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
       {query.data ? (
         <LoadedVisit detail={query.data} />
       ) : (
-        <Screen insetBottom>
-          <StackHeader title={t('visits.title')} onBack={navigation.goBack} />
-          <QueryFallback
-            query={query}
-            skeleton={<DetailSkeleton />}
-            onBack={navigation.goBack}
-          />
-        </Screen>
+        <DetailFallback
+          title={t('visits.title')}
+          query={query}
+          onBack={navigation.goBack}
+        />
       )}
     </VisitEditsProvider>
   );

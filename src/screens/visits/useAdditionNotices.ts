@@ -1,28 +1,11 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SnackbarContent } from '../../components/ui/Snackbar';
-import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import { useWaitForPhotos } from '../../hooks/useVisitPhotos';
+import { useScreenSnackbar } from '../useScreenSnackbar';
 
 // New photos and attendees appear below the checklist, which is usually out of view.
-
-/** A snackbar that only this screen shows, so it never covers the signature pad or the markup tools. */
-function useScreenSnackbar() {
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
-  const hideSnackbar = useRef<() => void>(null);
-  useFocusEffect(useCallback(() => () => hideSnackbar.current?.(), []));
-
-  return useCallback(
-    (content: SnackbarContent) => {
-      if (navigation.isFocused()) {
-        hideSnackbar.current = showSnackbar(content);
-      }
-    },
-    [navigation, showSnackbar],
-  );
-}
+// Their notices leave with the screen, so they never cover the signature pad or the markup tools.
 
 /** Returns a function that confirms queued photos once all of them are stored. */
 export function usePhotosAddedNotice() {

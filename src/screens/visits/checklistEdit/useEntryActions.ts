@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createRemovalSnackbar } from '../../../components/checklistEditor/createRemovalSnackbar';
 import { useSnackbar } from '../../../components/ui/SnackbarProvider';
 import type { EditableEntry } from '../../../domain/checklistEdit';
 import { isPlainItem } from '../../../domain/checklistEdit';
@@ -9,7 +10,6 @@ import {
   useRestoreChecklistItem,
 } from '../../../hooks/useChecklistEdit';
 import { useConfirmation } from '../../../hooks/useConfirmation';
-import { isolateText } from '../../../i18n/bidi';
 import { describeError } from '../../../i18n/describeError';
 
 function useFailureSnackbar() {
@@ -68,16 +68,8 @@ export function useEntryRemoval() {
       }
       try {
         const removed = await removeEntry(entry);
-        showSnackbar({
-          message: t('visitTypes.items.removed', {
-            label: isolateText(removed.item.label),
-          }),
-          messageLineCount: 2,
-          action: {
-            label: t('common.actions.undo'),
-            onPress: () => restoreEntry(removed).catch(showFailure),
-          },
-        });
+        const undoRemoval = () => restoreEntry(removed).catch(showFailure);
+        showSnackbar(createRemovalSnackbar(removed.item.label, undoRemoval, t));
       } catch (error) {
         showFailure(error);
       }
