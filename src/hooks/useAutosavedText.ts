@@ -5,7 +5,6 @@ import { useRuntime } from '../context/RuntimeContext';
 import { useVisitEdits } from './useVisitEdits';
 import { describeInputError } from '../i18n/describeError';
 import type { AppRuntime } from '../runtime';
-import type { SaveStatus } from '../usecases/autosave/autosave';
 import { useVisitEditWriter } from './useVisitEditWriter';
 
 interface AutosavedTextOptions<Value> {
@@ -48,16 +47,4 @@ export function useAutosavedText<Value>({
     onChangeText,
     onBlur: () => void autosave.flush(),
   };
-}
-
-/** Whether all typed text is stored. */
-export function useAutosaveStatus(): SaveStatus {
-  return useStore(useRuntime().autosave.state, state => state.status);
-}
-
-/** `error` is null unless the latest write of typed text failed. */
-export function useAutosaveFailure() {
-  const { autosave } = useRuntime();
-  const error = useStore(autosave.state, state => state.error);
-  return { error, retry: autosave.flush };
 }

@@ -28,8 +28,9 @@ export function useMarkupDraft(photo: Photo) {
     showsLostMarks: isMarkedLost && isOriginalReady,
     canUndo: edits.length > 0,
     canClear: hasStrokes || (canDropMarked && !isCleared),
-    addStroke: (stroke: MarkupStroke) => setEdits(past => [...past, stroke]),
-    clearMarks: () => setEdits(past => [...past, 'clear']),
-    undoEdit: () => setEdits(past => past.slice(0, -1)),
+    addStroke: (stroke: MarkupStroke) =>
+      setEdits(current => [...current, stroke]),
+    clearMarks: () => setEdits(current => [...current, 'clear']),
+    undoEdit: () => setEdits(current => current.slice(0, -1)),
   };
 }

@@ -5,7 +5,7 @@ import { resolveMediaPath } from '../usecases/media/mediaDirectory';
 import { getThumbnailUri } from '../usecases/media/thumbnails';
 import { createMediaDirectoryQuery } from './useDatabaseStatus';
 
-export type MediaUri =
+type MediaUri =
   | { status: 'ready'; uri: string }
   /** `unreadable`: the file exists, but its thumbnail could not be built. */
   | { status: 'loading' | 'missing' | 'unreadable' };

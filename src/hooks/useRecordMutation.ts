@@ -3,7 +3,7 @@ import { invalidateRecords } from '../context/recordQueries';
 import { useRuntime } from '../context/RuntimeContext';
 import type { AppRuntime } from '../runtime';
 
-interface RecordMutationOptions {
+export interface RecordMutationOptions {
   /** 'none' when the focused screen already shows the change, or is about to close. */
   refetchType?: 'active' | 'none';
 }

@@ -50,7 +50,7 @@ function getNextPageParam(_lastPage: unknown[], pages: unknown[][]) {
 export function usePagedRecordQuery<Row>(
   key: readonly unknown[],
   readPage: (runtime: AppRuntime, page: PageRange) => Promise<Row[]>,
-  { enabled = true, refetchInterval }: RecordQueryOptions = {},
+  { refetchInterval }: Omit<RecordQueryOptions, 'enabled'> = {},
 ) {
   const runtime = useRuntime();
   const query = useInfiniteQuery({
@@ -67,7 +67,7 @@ export function usePagedRecordQuery<Row>(
     getNextPageParam,
     select: flattenPages,
     placeholderData: keepPreviousData,
-    enabled: useIsFocused() && enabled,
+    enabled: useIsFocused(),
     refetchInterval,
   });
   return {

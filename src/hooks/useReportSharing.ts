@@ -6,7 +6,7 @@ import {
   shareReportFile,
 } from '../usecases/reports/createReport';
 
-export type ReportSharingState =
+type ReportSharingState =
   | { status: 'idle' }
   | { status: 'building'; progress: ReportProgress }
   | { status: 'built'; path: string }

@@ -6,7 +6,7 @@ import type { VisitDetail } from '../domain/summaries';
 import type { SaveStatus } from '../usecases/autosave/autosave';
 import type { VisitEditsState } from '../usecases/visits/visitEdits';
 import { listTickFailures } from '../usecases/visits/visitEdits';
-import { useAutosaveFailure, useAutosaveStatus } from './useAutosavedText';
+import { useAutosaveFailure, useAutosaveStatus } from './useAutosaveStatus';
 import { useQueuedPhotos } from './useVisitPhotos';
 
 /** The note of an item that has since been removed does not count. */

@@ -7,6 +7,7 @@ import { createVisit } from '../usecases/visits/createVisit';
 import { readVisitType } from '../usecases/visitTypes/readVisitType';
 import { saveVisitType } from '../usecases/visitTypes/saveVisitType';
 import { useRecordMutation } from './useRecordMutation';
+import type { RecordMutationOptions } from './useRecordMutation';
 import { useRecordQuery } from './useRecordQuery';
 
 /** Every type with its item count, archived ones included, in one statement. */
@@ -24,8 +25,8 @@ export function useVisitType(visitTypeId: string) {
   );
 }
 
-export function useSaveVisitType(refetchType?: 'none') {
-  return useRecordMutation(saveVisitType, { refetchType });
+export function useSaveVisitType(options?: RecordMutationOptions) {
+  return useRecordMutation(saveVisitType, options);
 }
 
 export function useSetVisitTypeArchived() {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../components/ui/SnackbarProvider';
-import { useAutosaveFailure } from '../hooks/useAutosavedText';
+import { useAutosaveFailure } from '../hooks/useAutosaveStatus';
 import { describeError } from '../i18n/describeError';
 
 /** A write can fail after its screen has closed, so the failure is shown wherever the user is. */

@@ -92,7 +92,7 @@ export const markupColors = {
   blue: '#2F80FF',
 } as const;
 
-/** The same in both themes, because signatures and photos do not follow the theme. */
+/** The same in both themes, because signatures, photos and shadows do not follow the theme. */
 export const fixedColors = {
   ink: '#14213D',
   paper: '#FFFFFF',
@@ -101,4 +101,5 @@ export const fixedColors = {
   photoBackdrop: '#0B0D12',
   photoOverlay: '#000000B3',
   onPhoto: '#FFFFFF',
+  shadow: '#00000040',
 } as const;

@@ -5,7 +5,6 @@ export const spacing = {
   lg: 16,
   xl: 24,
   xxl: 32,
-  xxxl: 48,
 } as const;
 
 export const radii = { sm: 8, md: 12, lg: 16, sheet: 20, pill: 999 } as const;
@@ -19,6 +18,9 @@ export const targetSizes = {
 } as const;
 
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 48 } as const;
+
+/** Diameters of avatars and icon circles. */
+export const circleSizes = { md: 40, xl: 112 } as const;
 
 export const durationsMs = { fast: 150, enter: 220, loop: 1200 } as const;
 

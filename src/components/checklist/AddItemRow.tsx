@@ -7,6 +7,7 @@ import { radii, spacing, targetSizes } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Button } from '../ui/Button';
+import { CHECKBOX_SIZE } from '../ui/CheckboxMark';
 import { Icon } from '../ui/Icon';
 import { InlineError } from '../ui/InlineError';
 import { Touchable } from '../ui/Touchable';
@@ -107,6 +108,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: targetSizes.large,
     paddingHorizontal: spacing.md,
   },
-  icon: { paddingHorizontal: 1 },
+  icon: { width: CHECKBOX_SIZE, alignItems: 'center' },
   error: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 }));

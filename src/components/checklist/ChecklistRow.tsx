@@ -6,7 +6,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { layout } from '../../theme/layout';
 import { radii, spacing, targetSizes } from '../../theme/tokens';
 import { Badge } from '../ui/Badge';
-import { CheckboxMark } from '../ui/CheckboxMark';
+import { CHECKBOX_SIZE, CheckboxMark } from '../ui/CheckboxMark';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import type { PressHandler } from '../ui/Touchable';
@@ -114,7 +114,7 @@ export function ChecklistRow({
 }
 
 /** Where a row's label starts: the padding, the checkbox and the gap after it. */
-const LABEL_INSET = 50;
+const LABEL_INSET = spacing.md + CHECKBOX_SIZE + spacing.md;
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   row: {

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TimelineVisit } from '../../domain/summaries';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radii, spacing } from '../../theme/tokens';
+import { circleSizes, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { TimelineCard } from './TimelineCard';
 
-const MARKER_SIZE = 40;
 /** The largest scale at which three digits fit the marker. */
 const MARKER_FONT_SCALE = 1.3;
 
@@ -63,8 +62,8 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   marker: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: MARKER_SIZE,
-    height: MARKER_SIZE,
+    minWidth: circleSizes.md,
+    height: circleSizes.md,
     borderWidth: 2,
     borderRadius: radii.pill,
     borderColor: tones.primary.fill,

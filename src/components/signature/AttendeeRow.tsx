@@ -26,7 +26,7 @@ interface AttendeeRowProps {
   onPress: (attendance: Attendance) => void;
 }
 
-export const AttendeeRow = memo(function AttendeeRowView({
+export const AttendeeRow = memo(function AttendeeRowContent({
   attendance,
   visitStartedAt,
   onPress,

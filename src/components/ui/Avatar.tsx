@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radii } from '../../theme/tokens';
+import { circleSizes, radii } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { getInitials } from './getInitials';
 import { IconCircle } from './IconCircle';
@@ -27,8 +27,8 @@ export function Avatar({ name }: { name: string }) {
 
 const useStyles = createThemedStyles(({ tones }) => ({
   circle: {
-    width: 40,
-    height: 40,
+    width: circleSizes.md,
+    height: circleSizes.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -24,7 +24,7 @@ type BannerProps = {
   | { onPress?: PressHandler; action?: never }
   | {
       onPress?: never;
-      action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
+      action?: Pick<ButtonProps, 'label' | 'onPress'>;
     }
 );
 

@@ -7,10 +7,7 @@ import { useTheme } from '../../theme/useTheme';
 import type { PressHandler } from './Touchable';
 import { Touchable } from './Touchable';
 
-interface CardProps extends Pick<
-  ViewProps,
-  'children' | 'style' | 'aria-label' | 'testID'
-> {
+interface CardProps extends Pick<ViewProps, 'children' | 'style' | 'testID'> {
   stripe?: Tone;
   /** Makes the whole card one control, so it must hold no other. */
   onPress?: PressHandler;

@@ -3,6 +3,8 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii } from '../../theme/tokens';
 import { Icon } from './Icon';
 
+export const CHECKBOX_SIZE = 26;
+
 /** The drawing of a checkbox. The row around it is the control, with `role="checkbox"`. */
 export function CheckboxMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
@@ -15,8 +17,8 @@ export function CheckboxMark({ checked }: { checked: boolean }) {
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   box: {
-    width: 26,
-    height: 26,
+    width: CHECKBOX_SIZE,
+    height: CHECKBOX_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
-import { radii } from '../../theme/tokens';
+import { circleSizes, radii } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import type { IconName } from './Icon';
 import { Icon } from './Icon';
@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 interface IconCircleProps {
   icon: IconName;
   tone?: Tone;
-  size?: 'md' | 'xl';
+  size?: keyof typeof circleSizes;
 }
 
 export function IconCircle({
@@ -30,6 +30,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  md: { width: 40, height: 40 },
-  xl: { width: 112, height: 112 },
+  md: { width: circleSizes.md, height: circleSizes.md },
+  xl: { width: circleSizes.xl, height: circleSizes.xl },
 });

@@ -12,7 +12,7 @@ import { UserText } from './UserText';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'repeatable' | 'testID'
+  'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'repeatable'
 > {
   title: string;
   subtitle?: string | null;
@@ -69,9 +69,7 @@ export function ListRow({
           {content}
         </Touchable>
       ) : (
-        <View testID={touchableProps.testID} style={mainStyle}>
-          {content}
-        </View>
+        <View style={mainStyle}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>

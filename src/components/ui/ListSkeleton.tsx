@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { layout } from '../../theme/layout';
+import { circleSizes } from '../../theme/tokens';
 import { Card } from './Card';
 import { Skeleton } from './Skeleton';
 import { SkeletonBlock } from './SkeletonBlock';
@@ -16,7 +17,11 @@ export function ListSkeleton({ shape = 'card', count = 4 }: ListSkeletonProps) {
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} style={layout.row}>
           {shape === 'row' && (
-            <SkeletonBlock width={40} height={40} radius="pill" />
+            <SkeletonBlock
+              width={circleSizes.md}
+              height={circleSizes.md}
+              radius="pill"
+            />
           )}
           <View style={[layout.fill, layout.stack]}>
             <SkeletonBlock width="60%" height={18} />

@@ -1,4 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
 import { View } from 'react-native';
 import { detectDirection } from '../../i18n/bidi';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -7,14 +6,13 @@ import { AppText } from './AppText';
 
 interface ParagraphsProps extends Pick<AppTextProps, 'variant' | 'tone'> {
   children: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A note that the user typed: each line takes its direction and alignment from its own content. */
-export function Paragraphs({ children, style, ...textProps }: ParagraphsProps) {
+export function Paragraphs({ children, ...textProps }: ParagraphsProps) {
   const interfaceDirection = useLanguage().direction;
   return (
-    <View style={style}>
+    <View>
       {children.split(/\r?\n/).map((line, index) => {
         const direction = detectDirection(line) ?? interfaceDirection;
         // Android aligns by the layout direction. The space keeps a blank line's height.

@@ -9,7 +9,7 @@ interface SectionHeaderProps {
   title: string;
   /** A count, or a summary such as "3 of 5 done". */
   detail?: string | number;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'aria-label' | 'disabled'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
 export function SectionHeader({ title, detail, action }: SectionHeaderProps) {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { darkTheme } from '../../theme/colors';
+import { darkTheme, fixedColors } from '../../theme/colors';
 import { radii, spacing, targetSizes } from '../../theme/tokens';
 import { ThemeOverride } from '../../theme/useTheme';
 import { AppText } from './AppText';
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: darkTheme.colors.surfaceAlt,
-    boxShadow: '0 4px 12px #00000040',
+    boxShadow: `0 4px 12px ${fixedColors.shadow}`,
   },
   message: { flexGrow: 1, flexBasis: '65%', paddingVertical: spacing.md },
 });

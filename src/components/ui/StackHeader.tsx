@@ -8,13 +8,11 @@ import { IconButton } from './IconButton';
 import type { PressHandler } from './Touchable';
 import { UserText } from './UserText';
 
-const BACK_ICONS = { back: 'chevron-back', close: 'close' } as const;
-
 interface StackHeaderProps {
   title: string;
   /** A string, or an element when the line updates by itself. */
   subtitle?: ReactNode;
-  backVariant?: keyof typeof BACK_ICONS;
+
   onBack: PressHandler;
   actions?: ReactNode;
 }
@@ -22,7 +20,7 @@ interface StackHeaderProps {
 export function StackHeader({
   title,
   subtitle,
-  backVariant = 'back',
+
   onBack,
   actions,
 }: StackHeaderProps) {
@@ -30,9 +28,9 @@ export function StackHeader({
   return (
     <HeaderBand style={styles.row}>
       <IconButton
-        icon={BACK_ICONS[backVariant]}
+        icon="chevron-back"
         tone="default"
-        label={t(`common.actions.${backVariant}`)}
+        label={t('common.actions.back')}
         onPress={onBack}
       />
       <View style={styles.titles}>

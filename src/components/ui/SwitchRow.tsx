@@ -5,10 +5,7 @@ import type { ListRowProps } from './ListRow';
 import { ListRow } from './ListRow';
 import { SwitchMark } from './SwitchMark';
 
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'tone' | 'disabled'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'icon' | 'tone'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }

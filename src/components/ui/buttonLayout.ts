@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
 /** Buttons in a dialog or footer share its width; a compact footer puts each icon above its label. */
-export type ButtonLayout = 'standalone' | 'dialog' | 'footer' | 'compactFooter';
+type ButtonLayout = 'standalone' | 'dialog' | 'footer' | 'compactFooter';
 
 export const ButtonLayoutContext = createContext<ButtonLayout>('standalone');

@@ -33,7 +33,7 @@ export function NewVisitSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const typesQuery = useVisitTypes({ enabled: visible });
-  const saveType = useSaveVisitType('none');
+  const saveType = useSaveVisitType({ refetchType: 'none' });
   const startVisit = useStartVisit();
   const [carriesOverIssues, setCarriesOverIssues] = useState(true);
   const [errorMessage, setErrorMessage] = useState<string>();

@@ -33,7 +33,7 @@ interface VisitTypeFormProps {
 export function VisitTypeForm({ visitType, firstVisit }: VisitTypeFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const saveType = useSaveVisitType('none');
+  const saveType = useSaveVisitType({ refetchType: 'none' });
   const startVisit = useStartVisit();
   // Chosen once, so that saving again after a failed visit adds no second type.
   const [id] = useState(() => visitType?.id ?? createUuid());

@@ -49,8 +49,8 @@ function LoadedVisit({ detail }: { detail: VisitDetail }) {
       <VisitList
         detail={detail}
         addPhotos={addPhotos}
-        ending={
-          <View style={styles.ending}>
+        footer={
+          <View style={styles.listFooter}>
             <AttendeesSection visit={visit} />
             <Button
               variant="secondary"
@@ -111,5 +111,5 @@ export function VisitDetailScreen({ route }: ScreenProps<'VisitDetail'>) {
 }
 
 const styles = StyleSheet.create({
-  ending: { gap: spacing.lg, paddingTop: spacing.md },
+  listFooter: { gap: spacing.lg, paddingTop: spacing.md },
 });

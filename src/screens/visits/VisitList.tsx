@@ -59,16 +59,16 @@ function NewItemRow({ visitId, isChecklistEmpty, onAdded }: NewItemRowProps) {
 interface VisitListProps {
   detail: VisitDetail;
   /** Scrolls in below the photos. */
-  ending: ReactElement;
+  footer: ReactElement;
   addPhotos: AddPhotos;
 }
 
 export function VisitList({
   detail: { visit, entries, photos },
-  ending,
+  footer,
   addPhotos,
 }: VisitListProps) {
-  const list = useRef<FlatList<VisitRow>>(null);
+  const listRef = useRef<FlatList<VisitRow>>(null);
   const scrollOffset = useRef(0);
   const { openDialog: confirmRemoval, dialog: removalDialog } = useConfirmation(
     useRemoveQueuedPhoto(),
@@ -82,7 +82,7 @@ export function VisitList({
   // A new item pushes the field down by one row, which could put it behind the keyboard.
   const scrollByOneRow = useCallback(
     () =>
-      list.current?.scrollToOffset({
+      listRef.current?.scrollToOffset({
         offset: scrollOffset.current + targetSizes.large,
       }),
     [],
@@ -121,12 +121,12 @@ export function VisitList({
   return (
     <>
       <FlatList
-        ref={list}
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         renderScrollComponent={renderScrollView}
         ListHeaderComponent={<VisitOverview visit={visit} entries={entries} />}
-        ListFooterComponent={ending}
+        ListFooterComponent={footer}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SIZE}
         // Android would detach a focused field that scrolls out of view, and close the keyboard.
