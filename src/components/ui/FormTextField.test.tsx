@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { renderComponent } from '../../../test/support/renderComponent';
 import { FormTextField } from './FormTextField';
 
-function CodeForm() {
+function CodeForm(fieldProps) {
   const { control } = useForm({
     mode: 'onChange',
     defaultValues: { code: '' },
@@ -12,7 +12,9 @@ function CodeForm() {
       errors: { code: { message: 'Too long.' } },
     }),
   });
-  return <FormTextField control={control} name="code" label="Code" />;
+  return (
+    <FormTextField control={control} name="code" label="Code" {...fieldProps} />
+  );
 }
 
 test('a rejected value stays in the field with its error beside it', async () => {
@@ -22,4 +24,13 @@ test('a rejected value stays in the field with its error beside it', async () =>
   );
   expect(screen.getByLabelText('Code')).toHaveDisplayValue('PS-003');
   expect(screen.getByRole('alert', { name: 'Too long.' })).toBeOnTheScreen();
+});
+
+test('the return key calls onNext', () => {
+  const onNext = jest.fn();
+  renderComponent(<CodeForm onNext={onNext} />);
+
+  fireEvent(screen.getByLabelText('Code'), 'submitEditing');
+
+  expect(onNext).toHaveBeenCalledTimes(1);
 });

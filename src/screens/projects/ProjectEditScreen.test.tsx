@@ -164,6 +164,19 @@ test('a failed delete shows its cause and keeps the project', async () => {
   expect((await readRecords(form.device)).projects).toHaveLength(1);
 });
 
+test('a reopened delete confirmation no longer shows the last failure', async () => {
+  const form = await openStoredForm();
+  failStatements(form.device, /^DELETE FROM projects/, new StorageFullError());
+  await form.pressDelete();
+  await form.press('Delete');
+  await form.findText(/storage is full/);
+  await form.press('Cancel');
+
+  await form.pressDelete();
+
+  expect(form.queryText(/storage is full/)).toBeNull();
+});
+
 test('the form of a deleted project says that it is gone', async () => {
   const page = await launchAtRoute(createDevice(), 'ProjectEdit', {
     projectId: 'deleted',

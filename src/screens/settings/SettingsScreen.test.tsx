@@ -84,16 +84,27 @@ describe('notifications', () => {
     await waitForSettings(device, { notificationsOn: false });
   });
 
-  test('switching them on requests permission, and a refusal offers the system settings', async () => {
+  async function switchNotificationsOn(promptAnswer) {
     const device = createDevice();
-    device.services.notifier.promptAnswer = 'denied';
+    device.services.notifier.promptAnswer = promptAnswer;
     await seedRecords(device, { settings: { notificationsOn: false } });
     const settings = await openSettings(device);
-
     await settings.toggleNotifications();
+    return { ...device.services, settings };
+  }
+
+  test('switching them on requests permission', async () => {
+    const { notifier } = await switchNotificationsOn('granted');
+
+    await waitFor(() => expect(notifier.permissionRequestCount).toBe(1));
+  });
+
+  test('a refused permission offers the system settings', async () => {
+    const { settings, urlOpener } = await switchNotificationsOn('denied');
+
     await settings.press('Open settings');
 
-    expect(device.services.urlOpener.settingsOpenCount).toBe(1);
+    expect(urlOpener.settingsOpenCount).toBe(1);
   });
 });
 

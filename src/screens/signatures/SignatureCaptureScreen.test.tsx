@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import {
   SIGNATURE_GESTURE_ID,
   SignaturePage,
 } from '../../../test/pages/SignaturePage';
+import { watchAppState } from '../../../test/support/appState';
 import { countRenderedViews } from '../../../test/support/countRenderedViews';
 import { createDevice } from '../../../test/support/device';
 import { readImageMetadata } from '../../../test/support/images';
@@ -253,16 +253,12 @@ test('permission granted in the system settings starts the location on return', 
   const device = await createVisitDevice({
     location: { permission: 'denied', promptAnswer: 'denied' },
   });
-  AppState.addEventListener.mockClear();
+  const changeAppState = watchAppState();
   const page = await openCapture(device);
   await page.press('Open settings');
 
   device.services.locationSource.permission = 'granted';
-  await act(async () =>
-    AppState.addEventListener.mock.calls
-      .filter(([eventName]) => eventName === 'change')
-      .forEach(([, listener]) => listener('active')),
-  );
+  await changeAppState('active');
 
   expect(await page.findText(/24\.713552/)).toBeVisible();
 });

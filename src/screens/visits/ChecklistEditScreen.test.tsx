@@ -125,7 +125,7 @@ test('an over-long label shows an error and keeps the stored one', async () => {
   expect(await readLabels(editor)).toContain('Grid');
 });
 
-test('a screen reader move is stored and announced', async () => {
+test('a screen reader move is stored', async () => {
   const editor = await openEditor();
 
   await editor.moveItem('Levels', 'moveDown');
@@ -133,6 +133,14 @@ test('a screen reader move is stored and announced', async () => {
   await waitFor(async () =>
     expect(await readLabels(editor)).toEqual(['Grid', 'Levels', 'Datum']),
   );
+});
+
+test('a screen reader move is announced', async () => {
+  const editor = await openEditor();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await editor.moveItem('Levels', 'moveDown');
+
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Moved to position 2 of 3',
   );

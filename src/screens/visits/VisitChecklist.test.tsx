@@ -7,6 +7,7 @@ import {
 } from '../../../test/support/records';
 import {
   failStatements,
+  holdFailingStatements,
   holdStatements,
 } from '../../../test/support/statements';
 import { buildItems, project, visit } from '../../../test/support/visit';
@@ -102,15 +103,11 @@ describe('ticking', () => {
 
   test('a tick that fails after Back is reported on the next screen', async () => {
     const { device, page } = await openChecklist('Valves');
-    let failWrite;
-    const write = new Promise((_resolve, reject) => {
-      failWrite = reject;
-    });
-    device.beforeStatement = sql => ITEM_UPDATE.test(sql) && write;
+    const failWrite = holdFailingStatements(device, ITEM_UPDATE);
     await page.toggleItem('Valves');
 
     await page.goBack(Page);
-    await act(async () => failWrite(new Error('disk I/O error')));
+    await act(async () => failWrite());
 
     expect(
       await page.findText(/Your change to “Valves” was not saved/),
@@ -119,7 +116,7 @@ describe('ticking', () => {
 });
 
 describe('adding items', () => {
-  test('items are appended in order, and the field stays open and empty', async () => {
+  test('items are appended in order', async () => {
     const { page } = await openChecklist('Valves');
 
     await page.addItem('Pumps');
@@ -130,6 +127,13 @@ describe('adding items', () => {
       'Pumps',
       'Cables',
     ]);
+  });
+
+  test('the field stays open and empty for the next item', async () => {
+    const { page } = await openChecklist();
+
+    await page.addItem('Pumps');
+
     expect(await page.findField('New item')).toHaveDisplayValue('');
   });
 

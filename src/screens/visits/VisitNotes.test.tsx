@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
-import { AppState, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Page } from '../../../test/pages/Page';
+import { watchAppState } from '../../../test/support/appState';
 import { readRecords } from '../../../test/support/records';
 import { failStatements } from '../../../test/support/statements';
 import { visit } from '../../../test/support/visit';
@@ -56,14 +57,10 @@ describe('the last text typed is stored without waiting for a pause', () => {
   });
 
   test('when the app goes to the background', async () => {
-    AppState.addEventListener.mockClear();
+    const changeAppState = watchAppState();
     const { device, page } = await typeWithoutPause();
 
-    await act(async () =>
-      AppState.addEventListener.mock.calls
-        .filter(([eventName]) => eventName === 'change')
-        .forEach(([, listener]) => listener('background')),
-    );
+    await changeAppState('background');
 
     await page.waitForStatus('saved');
     expect(await readNotes(device)).toBe(NOTES);

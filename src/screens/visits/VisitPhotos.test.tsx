@@ -143,16 +143,13 @@ describe('a picker that does not open', () => {
     'denied access to the %s leads to the settings',
     async name => {
       const { device, page } = await openVisit();
-      const openAppSettings = jest.spyOn(
-        device.services.urlOpener,
-        'openAppSettings',
-      );
+
       device.services.photoPicker.outcome = 'denied';
 
       await page.press(name);
       await page.press('Open settings');
 
-      expect(openAppSettings).toHaveBeenCalledTimes(1);
+      expect(device.services.urlOpener.settingsOpenCount).toBe(1);
     },
   );
 
