@@ -46,6 +46,11 @@ export function createSceneControls(
     addFault(fault) {
       activeFaults.add(fault);
     },
+    async waitForThumbnails() {
+      if (!activeFaults.has('stalledResize')) {
+        await runtime?.resizeLock.waitForUnlock();
+      }
+    },
     async executeSql(statement) {
       await runtime?.database.execute(statement);
     },

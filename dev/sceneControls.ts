@@ -15,6 +15,7 @@ export interface SceneControls {
   addFault(fault: Fault): void;
   /** Changes the data without the app's knowledge. */
   executeSql(statement: string): Promise<void>;
+  waitForThumbnails(): Promise<void>;
 }
 
 declare global {

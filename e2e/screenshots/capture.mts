@@ -73,12 +73,15 @@ async function captureScenes(locale: 'en' | 'ar', data: 'demo' | 'long') {
 }
 
 const stopServer = await startPreviewServer();
-try {
-  await Promise.all(
-    LOCALES.flatMap(locale =>
-      DATA_NAMES.map(data => captureScenes(locale, data)),
-    ),
-  );
-} finally {
-  await stopServer();
+const results = await Promise.allSettled(
+  LOCALES.flatMap(locale =>
+    DATA_NAMES.map(data => captureScenes(locale, data)),
+  ),
+);
+await stopServer();
+for (const result of results) {
+  if (result.status === 'rejected') {
+    console.error(result.reason);
+    process.exitCode = 1;
+  }
 }

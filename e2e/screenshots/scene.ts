@@ -65,6 +65,8 @@ export async function openScenePlayer(
       now: NOW,
       ...query,
     });
+    // In a browser, Skia throws when a canvas unmounts with a frame still queued.
+    await waitUntilRendered(page);
     await page.evaluate(setup => window.sceneControls.startScene(setup), {
       queryString: parameters.toString(),
       statements,
@@ -102,6 +104,7 @@ function waitUntilRendered(page: Page): Promise<void> {
     observer.observe(document.body, { childList: true, subtree: true });
     while (hasChanged) {
       hasChanged = false;
+      await window.sceneControls.waitForThumbnails();
       await new Promise(requestAnimationFrame);
       await new Promise(resolve => setTimeout(resolve, idleMs));
     }
