@@ -7,7 +7,10 @@ import { itemLabelInputSchema } from '../domain/visitInput';
 import { describeError, describeInputError } from '../i18n/describeError';
 
 /** The label being typed under Visit Detail's checklist. It is kept in the screen's edits, because its row can unmount. */
-export function useAddItemRow(visitId: string) {
+export function useAddItemRow(
+  visitId: string,
+  onError: (label: string, error: unknown) => void,
+) {
   const { t } = useTranslation();
   const { state } = useVisitEdits();
   const value = useStore(state, ({ newItemLabel }) => newItemLabel);
@@ -34,6 +37,7 @@ export function useAddItemRow(visitId: string) {
     } catch (error) {
       onChangeText(`${value} ${state.getState().newItemLabel}`.trim());
       setSubmitError(describeError(error, t));
+      onError(result.data, error);
       return false;
     }
   }

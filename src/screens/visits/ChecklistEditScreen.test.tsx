@@ -91,6 +91,19 @@ test('a failed add keeps the text that was typed during its write', async () => 
   expect(await editor.findNewItemField()).toHaveDisplayValue('Drainage Kerbs');
 });
 
+test('an add that fails after Done is reported on the next screen', async () => {
+  const editor = await openEditor();
+  const failWrite = holdFailingStatements(editor.device, /^INSERT/);
+  await editor.addItem('Drainage');
+  await editor.press('Done');
+
+  failWrite();
+
+  expect(
+    await editor.findText(/Your change to “Drainage” was not saved/),
+  ).toBeOnTheScreen();
+});
+
 test('stores a rename that is followed at once by leaving', async () => {
   const editor = await openEditor();
 

@@ -157,6 +157,22 @@ describe('adding items', () => {
     expect(await page.findField('New item')).toHaveDisplayValue('Pumps');
   });
 
+  test('an add that fails after Back is reported on the next screen', async () => {
+    const { device, page } = await openChecklist();
+    const failWrite = holdFailingStatements(
+      device,
+      /INSERT INTO checklist_items/,
+    );
+    await page.submitNewItem('Pumps');
+    await page.goBack(Page);
+
+    failWrite();
+
+    expect(
+      await page.findText(/Your change to “Pumps” was not saved/),
+    ).toBeOnTheScreen();
+  });
+
   test('Back asks before dropping a label that was not added', async () => {
     const { page } = await openChecklist();
     await page.press('Add item');

@@ -1,15 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChecklistRow } from '../../components/checklist/ChecklistRow';
 import { ItemNoteField } from '../../components/checklist/ItemNoteField';
-import { useSnackbar } from '../../components/ui/SnackbarProvider';
 import { canUnflag, getIssueStatus } from '../../domain/issues';
 import type { ChecklistEntry } from '../../domain/summaries';
 import { useChecklistItem, useItemNote } from '../../hooks/useChecklistItem';
-import { isolateText } from '../../i18n/bidi';
-import { describeError } from '../../i18n/describeError';
 import type { AddPhotos } from './useAddPhotos';
+import { useItemFailureSnackbar } from './useItemFailureSnackbar';
 import { ItemThumbnails } from './VisitPhotoRows';
 import type { PhotoCell } from './visitRows';
 
@@ -33,28 +29,13 @@ export const VisitChecklistRow = memo(function VisitChecklistRowContent({
   cells,
   addPhotos,
 }: VisitChecklistRowProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const showSnackbar = useSnackbar();
-
-  function reportFailure(error: unknown) {
-    showSnackbar({
-      message: t('visits.checklist.changeNotSaved', {
-        label: isolateText(entry.label),
-        cause: describeError(error, t),
-      }),
-    });
-  }
-
-  const item = useChecklistItem(entry, error => {
-    // While the screen is open, its banner reports the failure.
-    if (!navigation.isFocused()) {
-      reportFailure(error);
-    }
-  });
+  const { showFailure, showFailureIfUnfocused } = useItemFailureSnackbar();
+  const item = useChecklistItem(entry, error =>
+    showFailureIfUnfocused(entry.label, error),
+  );
   const issue = getIssueStatus(entry, item.done, visitNumber);
   const unflag = canUnflag(entry)
-    ? () => item.unflag().catch(reportFailure)
+    ? () => item.unflag().catch(error => showFailure(entry.label, error))
     : undefined;
 
   return (

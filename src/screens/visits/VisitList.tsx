@@ -14,6 +14,7 @@ import {
 } from '../../hooks/useVisitPhotos';
 import { spacing, targetSizes } from '../../theme/tokens';
 import type { AddPhotos } from './useAddPhotos';
+import { useItemFailureSnackbar } from './useItemFailureSnackbar';
 import { VisitChecklistRow } from './VisitChecklistRow';
 import { VisitOverview } from './VisitOverview';
 import { PhotoGridRow, PhotosHeader } from './VisitPhotoRows';
@@ -39,7 +40,11 @@ interface NewItemRowProps {
 }
 
 function NewItemRow({ visitId, isChecklistEmpty, onAdded }: NewItemRowProps) {
-  const { submitLabel, ...field } = useAddItemRow(visitId);
+  const { showFailureIfUnfocused } = useItemFailureSnackbar();
+  const { submitLabel, ...field } = useAddItemRow(
+    visitId,
+    showFailureIfUnfocused,
+  );
 
   async function addItem() {
     if (await submitLabel()) {

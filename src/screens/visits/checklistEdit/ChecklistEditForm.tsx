@@ -9,6 +9,7 @@ import type { EditableEntry } from '../../../domain/checklistEdit';
 import { useAddChecklistItem } from '../../../hooks/useChecklistEdit';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useNewItemField } from '../../../hooks/useNewItemField';
+import { useItemFailureSnackbar } from '../useItemFailureSnackbar';
 import { EntryLabel } from './EntryLabel';
 import { useEntryMove, useEntryRemoval } from './useEntryActions';
 
@@ -31,6 +32,7 @@ export function ChecklistEditForm({
   const { pendingMove, onMove } = useEntryMove(visitId);
   const removal = useEntryRemoval();
   const newItem = useNewItemField(entries.length);
+  const { showFailureIfUnfocused } = useItemFailureSnackbar();
   const leaveGuard = useLeaveGuard(newItem.hasText);
 
   /** Resolves to whether the typed item was stored. */
@@ -46,6 +48,7 @@ export function ChecklistEditForm({
       return true;
     } catch (error) {
       newItem.restoreLabel(label, error);
+      showFailureIfUnfocused(label, error);
       return false;
     }
   }
