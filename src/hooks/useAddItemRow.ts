@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useAddChecklistItem } from './useChecklistEdit';
-import { useVisitEdits } from './useVisitEdits';
 import { itemLabelInputSchema } from '../domain/visitInput';
 import { describeError, describeInputError } from '../i18n/describeError';
+import { useAddChecklistItem } from './useChecklistEdit';
+import { useVisitEdits } from './useVisitEdits';
 
 /** The label being typed under Visit Detail's checklist. It is kept in the screen's edits, because its row can unmount. */
 export function useAddItemRow(

@@ -3,10 +3,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { createDevice } from '../../test/support/device';
 import { RuntimeProvider } from '../context/RuntimeProvider';
-import { VisitEditsProvider } from './useVisitEdits';
 import { TEXT_LIMITS } from '../domain/limits';
 import { itemNoteInputSchema } from '../domain/visitInput';
 import { useAutosavedText } from './useAutosavedText';
+import { VisitEditsProvider } from './useVisitEdits';
 
 function NoteField({ write }) {
   const { value, onChangeText } = useAutosavedText({

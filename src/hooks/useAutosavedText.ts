@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
 import { useRuntime } from '../context/RuntimeContext';
-import { useVisitEdits } from './useVisitEdits';
 import { describeInputError } from '../i18n/describeError';
 import type { AppRuntime } from '../runtime';
+import { useVisitEdits } from './useVisitEdits';
 import { useVisitEditWriter } from './useVisitEditWriter';
 
 interface AutosavedTextOptions<Value> {

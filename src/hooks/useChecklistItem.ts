@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
-import { setItemDone, setItemNote } from '../usecases/checklist/editItem';
-import { useVisitEdits } from './useVisitEdits';
 import type { ChecklistEntry } from '../domain/summaries';
 import { itemNoteInputSchema } from '../domain/visitInput';
+import { setItemDone, setItemNote } from '../usecases/checklist/editItem';
 import { flagItem, unflagItem } from '../usecases/checklist/flagItem';
 import { isItemDone } from '../usecases/visits/visitEdits';
 import { useAutosavedText } from './useAutosavedText';
+import { useVisitEdits } from './useVisitEdits';
 import type { VisitWrite } from './useVisitEditWriter';
 import { useVisitEditWriter } from './useVisitEditWriter';
 

@@ -1,6 +1,5 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useStore } from 'zustand';
-import { useVisitEdits } from './useVisitEdits';
 import type { Visit } from '../domain/entities';
 import type { VisitSummary } from '../domain/summaries';
 import { visitNotesInputSchema } from '../domain/visitInput';
@@ -11,6 +10,7 @@ import { readVisitDetail } from '../usecases/visits/readVisitDetail';
 import { useAutosavedText } from './useAutosavedText';
 import { useRecordMutation } from './useRecordMutation';
 import { useRecordQuery } from './useRecordQuery';
+import { useVisitEdits } from './useVisitEdits';
 
 export function useVisitDetail(visitId: string) {
   return useRecordQuery(['visitDetail', visitId], ({ database }) =>

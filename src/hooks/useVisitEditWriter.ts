@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { invalidateRecords } from '../context/recordQueries';
 import { useRuntime } from '../context/RuntimeContext';
-import { useVisitEdits } from './useVisitEdits';
 import type { AppRuntime } from '../runtime';
+import { useVisitEdits } from './useVisitEdits';
 
 /** Resolves to the time of the edit. */
 export type VisitWrite = (runtime: AppRuntime) => Promise<Date>;

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../context/RuntimeContext';
-import { useVisitEdits } from './useVisitEdits';
 import type { VisitDetail } from '../domain/summaries';
 import type { SaveStatus } from '../usecases/autosave/autosave';
 import type { VisitEditsState } from '../usecases/visits/visitEdits';
 import { listTickFailures } from '../usecases/visits/visitEdits';
 import { useAutosaveFailure, useAutosaveStatus } from './useAutosaveStatus';
+import { useVisitEdits } from './useVisitEdits';
 import { useQueuedPhotos } from './useVisitPhotos';
 
 /** The note of an item that has since been removed does not count. */

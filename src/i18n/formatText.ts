@@ -13,6 +13,19 @@ export function formatList(items: readonly string[], t: TFunction): string {
   });
 }
 
+type CountName =
+  'visits' | 'checklistItems' | 'issues' | 'photos' | 'signatures';
+
+/** ["2 visits", "1 photo"], in the order of `counts` and without those that are 0. */
+export function formatCounts(
+  counts: readonly [CountName, number][],
+  t: TFunction,
+): string[] {
+  return counts
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => t(`common.counts.${name}`, { count }));
+}
+
 /** "24.713600, 46.675300 ±6 m" or "Location not available". */
 export function formatLocation(
   location: {

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useAutosaveAlert } from './useAutosaveAlert';
 import { useStaleReminders } from '../hooks/useStaleReminders';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
@@ -7,6 +6,7 @@ import { renderRouteBoundary } from '../screens/recovery/errorBoundaries';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParams } from './routes';
 import { renderTabBar } from './TabBar';
+import { useAutosaveAlert } from './useAutosaveAlert';
 import { useLaunchTasks } from './useLaunchTasks';
 
 const Tab = createBottomTabNavigator<TabParams>();

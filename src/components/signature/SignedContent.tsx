@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { VisitSummary } from '../../domain/summaries';
 import { joinDetails } from '../../i18n/bidi';
+import { formatCounts } from '../../i18n/formatText';
 import { IconText } from '../ui/IconText';
 
 /** One line that tells the signer what the visit records. */
@@ -9,8 +10,13 @@ export function SignedContent({ visit }: { visit: VisitSummary }) {
   const { doneCount, itemCount, issueCount, photoCount } = visit;
   const summary = joinDetails([
     itemCount > 0 && t('common.checklistProgress', { doneCount, itemCount }),
-    issueCount > 0 && t('common.counts.issues', { count: issueCount }),
-    photoCount > 0 && t('common.counts.photos', { count: photoCount }),
+    ...formatCounts(
+      [
+        ['issues', issueCount],
+        ['photos', photoCount],
+      ],
+      t,
+    ),
   ]);
   return (
     <IconText icon="clipboard-outline">

@@ -12,7 +12,10 @@ interface SaveFooterProps {
   onSave: PressHandler;
 }
 
-/** A form's Save button and its failure. It stays busy after a successful save, so that a tap while the screen closes saves nothing twice. */
+/**
+ * A form's Save button and its failure. It stays busy after a successful save,
+ * so that a tap while the screen closes saves nothing twice.
+ */
 export function SaveFooter({
   label,
   disabled,

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import type { IssueRemovalEffects } from '../../domain/issues';
 import type { VisitSummary } from '../../domain/summaries';
-import { formatList } from '../../i18n/formatText';
+import { formatCounts, formatList } from '../../i18n/formatText';
 import { Banner } from '../ui/Banner';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import type { ConfirmationProps } from '../ui/ConfirmDialog';
@@ -13,14 +13,14 @@ interface DeleteVisitDialogProps extends ConfirmationProps {
 }
 
 function describeDeletion(visit: VisitSummary, t: TFunction): string {
-  const counts = [
-    ['checklistItems', visit.itemCount],
-    ['photos', visit.photoCount],
-    ['signatures', visit.attendeeCount],
-  ] as const;
-  const contents = counts
-    .filter(([, count]) => count > 0)
-    .map(([name, count]) => t(`common.counts.${name}`, { count }));
+  const contents = formatCounts(
+    [
+      ['checklistItems', visit.itemCount],
+      ['photos', visit.photoCount],
+      ['signatures', visit.attendeeCount],
+    ],
+    t,
+  );
   return t('visits.delete.message', {
     contents: formatList([t('visits.delete.notes'), ...contents], t),
   });

@@ -5,9 +5,7 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Spinner } from '../../components/ui/Spinner';
 import type { Settings } from '../../domain/entities';
-import { useClock } from '../../hooks/useClock';
-import { formatSiteTime } from '../../i18n/formatDate';
-import { useLanguage } from '../../i18n/useLanguage';
+import { usePhoneTimeFormatter } from '../../hooks/usePhoneTimeFormatter';
 import { useExportFlow } from './useExportFlow';
 import { useImportFlow } from './useImportFlow';
 
@@ -18,20 +16,15 @@ interface BackupSectionProps {
 
 export function BackupSection({ settings }: BackupSectionProps) {
   const { t } = useTranslation();
-  const { language } = useLanguage();
-  const clock = useClock();
+  const formatPhoneTime = usePhoneTimeFormatter();
   const { startExport, isSaving, exportDialogs } = useExportFlow();
   const { startImport, isPicking } = useImportFlow();
   const isBusy = isSaving || isPicking;
 
   function describeLastExport(at: string | null): string {
-    if (at === null) {
-      return t('backup.export.neverExported');
-    }
-    const utcOffsetMinutes = clock.getUtcOffsetMinutes(new Date(at));
-    return t('backup.export.lastExported', {
-      date: formatSiteTime({ at, utcOffsetMinutes }, 'date', language),
-    });
+    return at === null
+      ? t('backup.export.neverExported')
+      : t('backup.export.lastExported', { date: formatPhoneTime(at, 'date') });
   }
 
   const lastExportText = settings && describeLastExport(settings.lastBackupAt);

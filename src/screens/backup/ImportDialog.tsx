@@ -7,10 +7,8 @@ import { IconText } from '../../components/ui/IconText';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useAnnouncement } from '../../components/ui/useAnnouncement';
 import type { ImportState } from '../../hooks/useBackupImport';
-import { useClock } from '../../hooks/useClock';
+import { usePhoneTimeFormatter } from '../../hooks/usePhoneTimeFormatter';
 import { describeBackupError } from '../../i18n/describeBackupError';
-import { formatSiteTime } from '../../i18n/formatDate';
-import { useLanguage } from '../../i18n/useLanguage';
 
 type DialogContent = Pick<
   DialogProps,
@@ -34,8 +32,7 @@ export function ImportDialog({
   onClosed,
 }: ImportDialogProps) {
   const { t } = useTranslation();
-  const { language } = useLanguage();
-  const clock = useClock();
+  const formatPhoneTime = usePhoneTimeFormatter();
 
   function describeProgress(title: string, progress?: number): DialogContent {
     return {
@@ -43,11 +40,6 @@ export function ImportDialog({
       message: t('backup.keepOpen'),
       children: <ProgressBar label={title} progress={progress} />,
     };
-  }
-
-  function formatExportTime(at: string): string {
-    const utcOffsetMinutes = clock.getUtcOffsetMinutes(new Date(at));
-    return formatSiteTime({ at, utcOffsetMinutes }, 'dateTime', language);
   }
 
   function getContent(): DialogContent | null {
@@ -60,7 +52,7 @@ export function ImportDialog({
         return {
           title: t('backup.import.title'),
           message: t('backup.import.exportedAt', {
-            date: formatExportTime(state.backup.exportedAt),
+            date: formatPhoneTime(state.backup.exportedAt, 'dateTime'),
           }),
           children: <ImportSummary backup={state.backup} phone={state.phone} />,
           actions: (

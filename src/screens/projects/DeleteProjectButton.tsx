@@ -5,13 +5,11 @@ import type { Project } from '../../domain/entities';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeleteProject } from '../../hooks/useProject';
 import { isolateText } from '../../i18n/bidi';
-import { formatList } from '../../i18n/formatText';
-
-const CONTENT_KINDS = ['visits', 'photos', 'signatures'] as const;
+import { formatCounts, formatList } from '../../i18n/formatText';
 
 export interface StoredProject {
   project: Project;
-  contentCounts: Record<(typeof CONTENT_KINDS)[number], number>;
+  contentCounts: { visits: number; photos: number; signatures: number };
 }
 
 interface DeleteProjectButtonProps extends StoredProject {
@@ -26,8 +24,13 @@ export function DeleteProjectButton({
 }: DeleteProjectButtonProps) {
   const { t } = useTranslation();
   const deletion = useConfirmation(useDeleteProject(project.id), onDeleted);
-  const contents = CONTENT_KINDS.filter(kind => contentCounts[kind] > 0).map(
-    kind => t(`common.counts.${kind}`, { count: contentCounts[kind] }),
+  const contents = formatCounts(
+    [
+      ['visits', contentCounts.visits],
+      ['photos', contentCounts.photos],
+      ['signatures', contentCounts.signatures],
+    ],
+    t,
   );
 
   return (
