@@ -41,14 +41,13 @@ test('an open issue shows the label and note of its highest-numbered visit', asy
 });
 
 test('an open issue keeps the photo of an earlier visit', async () => {
-  const device = createDevice();
   const checklistItems = visits.map(visit =>
     buildChecklistItem(visit, { issueId: 'leak' }),
   );
   const photo = buildPhoto(visits[0], {
     checklistItemId: checklistItems[0].id,
   });
-  await seedRecords(device, {
+  const device = await createDeviceWith({
     projects: [project],
     visits,
     checklistItems,
