@@ -4,7 +4,7 @@ import { replaceRecordSet } from '../../src/repositories/recordSet';
 import type { AppRuntime } from '../../src/runtime';
 import { getMediaDirectory } from '../../src/usecases/media/mediaDirectory';
 import { encodeImage } from '../encodeImage';
-import type { LinkedBlobStore } from '../storage/linkedBlobStore';
+import type { BlobStore } from '../storage/blobStore';
 import { createDemoSet } from './createDemoSet';
 import { createLargeSet } from './createLargeSet';
 import { createLongTextSet } from './createLongTextSet';
@@ -17,7 +17,7 @@ const SEEDED_KEY = '/flags/seeded';
 /** Seeds a stored copy once. An interrupted run starts again on the next load. */
 export async function seedData(
   runtime: AppRuntime,
-  blobStore: LinkedBlobStore,
+  blobStore: BlobStore,
   {
     dataName,
     language,
@@ -53,7 +53,7 @@ export async function seedData(
 
 async function storePictures(
   runtime: AppRuntime,
-  blobStore: LinkedBlobStore,
+  blobStore: BlobStore,
   { pictures, pictureScale }: SeedSet,
 ) {
   const mediaDirectory = await getMediaDirectory(runtime);
@@ -62,22 +62,14 @@ async function storePictures(
     `${mediaDirectory}/signatures`,
   );
 
-  const pictureKeys = new Map<Picture, string>();
-  const links = new Map<string, string>();
+  const blobs = new Map<Picture, Blob>();
   for (const [path, picture] of pictures) {
-    let key = pictureKeys.get(picture);
-    if (!key) {
-      key = `/pictures/${pictureKeys.size}`;
-      pictureKeys.set(picture, key);
-      const type = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
-      await blobStore.putBlob(
-        key,
-        await renderPicture(picture, pictureScale, type),
-      );
-    }
-    links.set(`${mediaDirectory}/${path}`, key);
+    const type = path.endsWith('.png') ? 'image/png' : 'image/jpeg';
+    const blob =
+      blobs.get(picture) ?? (await renderPicture(picture, pictureScale, type));
+    blobs.set(picture, blob);
+    await blobStore.putBlob(`${mediaDirectory}/${path}`, blob);
   }
-  await blobStore.replaceLinks(links);
 }
 
 async function renderPicture(

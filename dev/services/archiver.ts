@@ -1,8 +1,10 @@
 import type { UnzipFileInfo } from 'fflate';
-import { unzipSync, Zip, ZipPassThrough } from 'fflate';
+import { strFromU8, unzipSync, Zip, ZipPassThrough } from 'fflate';
 import type { Archiver } from '../../src/services/archiver';
 import { getParentDirectory } from '../../src/usecases/media/mediaDirectory';
 import type { BrowserFileStore } from './fileStore';
+
+const FILES_PER_PROGRESS_EVENT = 200;
 
 export function createArchiver(fileStore: BrowserFileStore): Archiver {
   async function readBytes(path: string) {
@@ -74,15 +76,28 @@ export function createArchiver(fileStore: BrowserFileStore): Archiver {
         }),
       );
       await fileStore.makeDirectory(outputDirectory);
+      // Equal files share a blob, which is stored once.
+      const blobs = new Map<string, Blob>();
       for (const [index, [name, bytes]] of files.entries()) {
         if (name.split('/').includes('..')) {
           throw new Error(`entry ${name} is outside outputDirectory`);
         }
         const path = `${outputDirectory}/${name}`;
         await fileStore.makeDirectory(getParentDirectory(path));
-        await fileStore.writeBlob(path, new Blob([bytes]));
-        options.onProgress?.((index + 1) / files.length);
+        const digest = await computeDigest(bytes);
+        const blob = blobs.get(digest) ?? new Blob([bytes]);
+        blobs.set(digest, blob);
+        await fileStore.writeBlob(path, blob);
+        if (index % FILES_PER_PROGRESS_EVENT === 0) {
+          options.onProgress?.(index / files.length);
+        }
       }
+      options.onProgress?.(1);
     },
   };
+}
+
+async function computeDigest(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+  const digest = await crypto.subtle.digest('SHA-256', bytes);
+  return strFromU8(new Uint8Array(digest), true);
 }

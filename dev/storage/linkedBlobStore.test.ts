@@ -11,14 +11,10 @@ beforeEach(() =>
 afterEach(() => jest.useRealTimers());
 
 async function openLinkedFiles(cache) {
-  const { blobStore, fileStore } = await openBrowserStorage(cache);
-  await blobStore.putBlob('/picture', new Blob(['pixels']));
-  await blobStore.replaceLinks(
-    new Map([
-      ['/documents/a.jpg', '/picture'],
-      ['/documents/b.jpg', '/picture'],
-    ]),
-  );
+  const { fileStore } = await openBrowserStorage(cache);
+  const blob = new Blob(['pixels']);
+  await fileStore.writeBlob('/documents/a.jpg', blob);
+  await fileStore.writeBlob('/documents/b.jpg', blob);
   return fileStore;
 }
 
@@ -39,4 +35,37 @@ test('a deleted link stays deleted after a reload', async () => {
   const { fileStore } = await openBrowserStorage(cache);
 
   expect(fileStore.listFilePaths('/documents')).toEqual(['/documents/b.jpg']);
+});
+
+test('moving a file stores no second copy', async () => {
+  const cache = createFakeCache();
+  const fileStore = await openLinkedFiles(cache);
+  const putSpy = jest.spyOn(cache, 'put');
+
+  await fileStore.moveFile('/documents/a.jpg', '/documents/c.jpg');
+
+  expect(putSpy).not.toHaveBeenCalled();
+});
+
+test('a file survives a reload that directly follows a database write', async () => {
+  const cache = createFakeCache();
+  await (
+    await openLinkedFiles(cache)
+  ).writeFile('/cache/jawla.db', 'rows', 'utf8');
+
+  const { fileStore } = await openBrowserStorage(cache);
+
+  expect(await fileStore.readFile('/documents/a.jpg', 'utf8')).toBe('pixels');
+});
+
+test('a reload deletes content that has no link', async () => {
+  const cache = createFakeCache();
+  await (await openLinkedFiles(cache)).deletePath('/documents');
+  await jest.runAllTimersAsync();
+
+  const { blobStore } = await openBrowserStorage(cache);
+
+  expect(blobStore.listKeys()).not.toContainEqual(
+    expect.stringMatching(/^\/contents/),
+  );
 });

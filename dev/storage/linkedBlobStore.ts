@@ -1,38 +1,43 @@
 import type { BlobStore } from './blobStore';
 
 const LINKS_KEY = '/links.json';
+const CONTENT_PREFIX = '/contents/';
+const MEDIA_FILE_KEY = /^\/documents\/.*[^/]$/;
 const SAVE_DELAY_MS = 300;
 
-export interface LinkedBlobStore extends BlobStore {
-  /** Makes each key of `targetKeys` read as the blob at its target key. */
-  replaceLinks(targetKeys: Map<string, string>): Promise<void>;
-}
-
 /**
- * Lets thousands of seeded files share a few blobs. Each link is listed, read
- * and deleted like a file of its own.
+ * Stores each media file as a link to its content, and each Blob object once.
+ * Copying, moving or deleting thousands of files then changes only the links.
  */
 export async function openLinkedBlobStore(
   store: BlobStore,
-): Promise<LinkedBlobStore> {
+): Promise<BlobStore> {
   const storedLinks = await store.getBlob(LINKS_KEY);
-  let links = new Map<string, string>(
+  const links = new Map<string, string>(
     storedLinks ? JSON.parse(await storedLinks.blob.text()) : [],
   );
+  const contentKeys = new WeakMap<Blob, string>();
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
+  await deleteUnlinkedContents(store, new Set(links.values()));
 
-  function saveLinks(): Promise<void> {
-    return store.putBlob(LINKS_KEY, new Blob([JSON.stringify([...links])]));
+  function scheduleSave() {
+    clearTimeout(saveTimer);
+    saveTimer = setTimeout(saveChangedLinks, SAVE_DELAY_MS);
   }
 
-  /** Saves once for a run of deletions; a reload before that leaves only unreferenced files. */
-  function deleteLink(key: string): boolean {
-    if (!links.delete(key)) {
-      return false;
+  async function saveChangedLinks() {
+    if (saveTimer !== undefined) {
+      clearTimeout(saveTimer);
+      saveTimer = undefined;
+      await store.putBlob(LINKS_KEY, new Blob([JSON.stringify([...links])]));
     }
-    clearTimeout(saveTimer);
-    saveTimer = setTimeout(saveLinks, SAVE_DELAY_MS);
-    return true;
+  }
+
+  async function storeContent(blob: Blob): Promise<string> {
+    const contentKey = CONTENT_PREFIX + crypto.randomUUID();
+    await store.putBlob(contentKey, blob);
+    contentKeys.set(blob, contentKey);
+    return contentKey;
   }
 
   return {
@@ -40,17 +45,33 @@ export async function openLinkedBlobStore(
     hasKey: key => links.has(key) || store.hasKey(key),
     getBlob: key => store.getBlob(links.get(key) ?? key),
     async putBlob(key, blob) {
-      await store.putBlob(key, blob);
-      deleteLink(key);
+      if (MEDIA_FILE_KEY.test(key)) {
+        links.set(key, contentKeys.get(blob) ?? (await storeContent(blob)));
+        scheduleSave();
+      } else {
+        // A saved database must not refer to a file whose link is unsaved.
+        await saveChangedLinks();
+        await store.putBlob(key, blob);
+      }
     },
     async deleteBlob(key) {
-      if (!deleteLink(key)) {
+      if (links.delete(key)) {
+        scheduleSave();
+      } else {
         await store.deleteBlob(key);
       }
     },
-    replaceLinks(targetKeys) {
-      links = targetKeys;
-      return saveLinks();
-    },
   };
+}
+
+async function deleteUnlinkedContents(
+  store: BlobStore,
+  linkedKeys: ReadonlySet<string>,
+) {
+  await Promise.all(
+    store
+      .listKeys()
+      .filter(key => key.startsWith(CONTENT_PREFIX) && !linkedKeys.has(key))
+      .map(key => store.deleteBlob(key)),
+  );
 }
