@@ -49,7 +49,7 @@ export function addDemoVisit(
     utcOffsetMinutes: clock.getUtcOffsetMinutes(new Date(startedAt)),
     notes: translate((isLatest && project.lastVisitNotes) || usualNotes),
     ...getPosition(project),
-    updatedAt: getTimeInVisit(clock, startedAt, 60),
+    updatedAt: getTimeInVisit(startedAt, 60),
   };
   records.visits.push(visit);
 
@@ -82,7 +82,7 @@ function addChecklist(
   visit: Visit,
   type: DemoVisitType,
 ) {
-  const { records, translate, clock } = context;
+  const { records, translate } = context;
   const issue = findIssue(project, visit.number);
   const labels = new Set(issue ? [...type.labels, issue.label] : type.labels);
   const isUnfinished =
@@ -99,9 +99,7 @@ function addChecklist(
       visitId: visit.id,
       label: translate(label),
       done,
-      doneAt: done
-        ? getTimeInVisit(clock, visit.startedAt, 4 + sortOrder * 9)
-        : null,
+      doneAt: done ? getTimeInVisit(visit.startedAt, 4 + sortOrder * 9) : null,
       sortOrder,
       issueId: itemIssue
         ? `${project.code}-issue-${itemIssue.firstVisitNumber}`
@@ -115,7 +113,7 @@ function addChecklist(
 }
 
 function addPhoto(
-  { records, pictures, pictureScale, translate, clock }: DemoContext,
+  { records, pictures, pictureScale, translate }: DemoContext,
   visit: Visit,
   sceneName: SceneName,
   checklistItemId: string | null,
@@ -141,14 +139,14 @@ function addPhoto(
     originalPath,
     markedPath,
     caption: index === 5 ? null : translate(CAPTIONS[sceneName]),
-    takenAt: getTimeInVisit(clock, visit.startedAt, 10 + index * 7),
+    takenAt: getTimeInVisit(visit.startedAt, 10 + index * 7),
     width: scene.width * pictureScale,
     height: scene.height * pictureScale,
   });
 }
 
 function addAttendances(
-  { records, pictures, translate, clock }: DemoContext,
+  { records, pictures, translate }: DemoContext,
   project: DemoProject,
   visit: Visit,
 ) {
@@ -168,7 +166,7 @@ function addAttendances(
       role: translate(person.role),
       company: translate(person.company),
       signaturePath,
-      signedAt: getTimeInVisit(clock, visit.startedAt, 72 + index * 2),
+      signedAt: getTimeInVisit(visit.startedAt, 72 + index * 2),
       utcOffsetMinutes: visit.utcOffsetMinutes,
       lat: position?.lat ?? null,
       lng: position?.lng ?? null,

@@ -44,14 +44,28 @@ describe('createDemoSet', () => {
     ]);
   });
 
-  test('dates no signature in the future just after midnight', () => {
-    const clock = createFakeClock('2027-01-10T00:05:00+03:00');
+  describe.each(['00:05', '09:45', '11:15', '23:55'])('at %s', time => {
+    const clock = createFakeClock(`2027-01-10T${time}:00+03:00`);
+    const { visits, attendances } = createDemoSet('en', clock).records;
 
-    const { attendances } = createDemoSet('en', clock).records;
+    test('dates no signature in the future', () => {
+      expect(
+        attendances.filter(
+          ({ signedAt }) => new Date(signedAt) > clock.getNow(),
+        ),
+      ).toEqual([]);
+    });
 
-    expect(
-      attendances.filter(({ signedAt }) => new Date(signedAt) > clock.getNow()),
-    ).toEqual([]);
+    test('gives the start and signatures of the newest visit different times', () => {
+      const { id, startedAt } = visits.find(
+        visit => visit.id === 'PS-003-visit-12',
+      );
+      const signatureTimes = attendances
+        .filter(({ visitId }) => visitId === id)
+        .map(({ signedAt }) => signedAt);
+
+      expect(new Set([startedAt, ...signatureTimes]).size).toBe(3);
+    });
   });
 });
 

@@ -5,6 +5,8 @@ import type { DemoProject } from './demoProjects';
 import type { SeedSet } from './seedSet';
 
 const DAY_MS = 86_400_000;
+/** 11:15, when the newest visit has been signed. */
+const VISITS_END_MINUTE = 675;
 
 export const DEMO_PEOPLE: DemoPerson[] = Object.values(PEOPLE);
 export const DEMO_VISIT_TYPES: DemoVisitType[] = Object.values(VISIT_TYPES);
@@ -14,6 +16,7 @@ export interface DemoContext extends SeedSet {
   translate: (text: DemoText) => string;
 }
 
+/** `dayCount` counts back from today, or from yesterday until today's visits would have ended. */
 export function getPastDateTime(
   clock: Clock,
   dayCount: number,
@@ -21,18 +24,14 @@ export function getPastDateTime(
 ) {
   const now = clock.getNow();
   const offsetMs = clock.getUtcOffsetMinutes(now) * 60_000;
-  const midnightMs = now.getTime() - ((now.getTime() + offsetMs) % DAY_MS);
+  const lastDayMs = now.getTime() - VISITS_END_MINUTE * 60_000;
+  const midnightMs = lastDayMs - ((lastDayMs + offsetMs) % DAY_MS);
   const timeMs = midnightMs - dayCount * DAY_MS + minuteOfDay * 60_000;
-  return new Date(Math.min(timeMs, now.getTime())).toISOString();
+  return new Date(timeMs).toISOString();
 }
 
-export function getTimeInVisit(
-  clock: Clock,
-  startedAt: string,
-  minuteCount: number,
-) {
-  const timeMs = Date.parse(startedAt) + minuteCount * 60_000;
-  return new Date(Math.min(timeMs, clock.getNow().getTime())).toISOString();
+export function getTimeInVisit(startedAt: string, minuteCount: number) {
+  return new Date(Date.parse(startedAt) + minuteCount * 60_000).toISOString();
 }
 
 export const getPersonId = (person: DemoPerson) =>
