@@ -32,6 +32,8 @@ const NOW = '2027-01-10T11:30:00+03:00';
 /** The time without a DOM change after which a page counts as rendered. */
 const IDLE_MS = 50;
 const STEP_TIMEOUT_MS = 20_000;
+/** The duration of the shortest snackbar. */
+const LONG_TIMER_MS = 5_000;
 
 /** Opens one browser in which scenes follow each other without a reload. */
 export async function openScenePlayer(
@@ -44,6 +46,7 @@ export async function openScenePlayer(
     reducedMotion: 'reduce',
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
+  await disableLongTimers(page);
 
   function resolveLabel(label: Label): string | RegExp {
     if (typeof label === 'function') {
@@ -65,8 +68,6 @@ export async function openScenePlayer(
       now: NOW,
       ...query,
     });
-    // In a browser, Skia throws when a canvas unmounts with a frame still queued.
-    await waitUntilRendered(page);
     await page.evaluate(setup => window.sceneControls.startScene(setup), {
       queryString: parameters.toString(),
       statements,
@@ -95,6 +96,19 @@ export async function openScenePlayer(
   }
 
   return { page, playScene, frameScene, closePreview };
+}
+
+/** Keeps snackbars and location requests from timing out before a scene's last variant. */
+function disableLongTimers(page: Page): Promise<void> {
+  return page.evaluate(longTimerMs => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply(setTimer, _this, [handler, delayMs, ...handlerArguments]) {
+        return delayMs >= longTimerMs
+          ? 0
+          : setTimer(handler, delayMs, ...handlerArguments);
+      },
+    });
+  }, LONG_TIMER_MS);
 }
 
 function waitUntilRendered(page: Page): Promise<void> {
