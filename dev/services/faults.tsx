@@ -1,3 +1,4 @@
+import { BACKUP_LIMITS } from '../../src/domain/backupFormat';
 import { StorageFullError } from '../../src/domain/errors';
 import type { AppServices } from '../../src/services/appServices';
 
@@ -11,7 +12,10 @@ export type Fault =
   | 'stalledPdf'
   | 'failedPdf'
   | 'stalledFileStore'
-  | 'failedDateInput';
+  | 'failedDateInput'
+  | 'failedUtcOffset'
+  | 'oversizedEntries'
+  | 'excessEntries';
 
 export class InjectedError extends Error {}
 
@@ -23,7 +27,14 @@ export function injectFaults(
   services: AppServices,
   faults: ReadonlySet<Fault>,
 ): AppServices {
-  const { sqliteDriver, imageResizer, pdfRenderer, fileStore } = services;
+  const {
+    archiver,
+    clock,
+    sqliteDriver,
+    imageResizer,
+    pdfRenderer,
+    fileStore,
+  } = services;
 
   async function stallOn(fault: Fault) {
     if (faults.has(fault)) {
@@ -82,6 +93,28 @@ export function injectFaults(
       async getFreeByteCount() {
         await stallOn('stalledFileStore');
         return faults.has('fullStorage') ? 0 : fileStore.getFreeByteCount();
+      },
+    },
+    archiver: {
+      ...archiver,
+      async listEntries(archivePath) {
+        const entries = await archiver.listEntries(archivePath);
+        if (faults.has('oversizedEntries')) {
+          const byteCount = BACKUP_LIMITS.dataByteCount + 1;
+          return entries.map(entry => ({ ...entry, byteCount }));
+        }
+        if (faults.has('excessEntries')) {
+          const entry = { name: 'photos/', byteCount: 0, isDirectory: true };
+          return entries.concat(Array(BACKUP_LIMITS.entryCount).fill(entry));
+        }
+        return entries;
+      },
+    },
+    clock: {
+      ...clock,
+      getUtcOffsetMinutes(instant) {
+        throwOn('failedUtcOffset');
+        return clock.getUtcOffsetMinutes(instant);
       },
     },
     DateTimeInput(props) {

@@ -1,7 +1,8 @@
-import { strToU8, zipSync } from 'fflate';
+import { strToU8, unzipSync, zipSync } from 'fflate';
 import { createEmptyRecordSet } from '../../../dev/data/seedSet';
+import type { Fault } from '../../../dev/services/faults';
 import type { TestFile } from '../../support/files';
-import { chooseFiles, downloadFile } from '../../support/files';
+import { downloadFile } from '../../support/files';
 import type { Label, Scene, Scenes, Step } from '../scene';
 import {
   addFault,
@@ -42,13 +43,33 @@ function createRefusalScene(content: Uint8Array, message: Label): Scene {
   return { steps: [...TO_SETTINGS, importFile(content), expectText(message)] };
 }
 
-const importOwnExport: Step = async ({ page, resolveLabel }) => {
-  const getRow = (label: Label) =>
-    page.getByRole('button', { name: resolveLabel(label) });
-  const backup = await downloadFile(getRow('backup.export.action'));
-  await chooseFiles(getRow('backup.import.action'), [backup]);
-};
+/** Imports a valid backup while `fault` is active. */
+function createFaultScene(fault: Fault, message: Label): Scene {
+  return {
+    steps: [
+      ...TO_SETTINGS,
+      addFault(fault),
+      importFile(zipBackup()),
+      expectText(message),
+    ],
+  };
+}
 
+/** Exports a backup, and imports it without the entries that `omittedNames` matches. */
+function importOwnExport(omittedNames?: RegExp): Step {
+  return async context => {
+    const { page, resolveLabel } = context;
+    const { buffer } = await downloadFile(
+      page.getByRole('button', { name: resolveLabel('backup.export.action') }),
+    );
+    const entries = unzipSync(buffer, {
+      filter: ({ name }) => !omittedNames?.test(name),
+    });
+    await importFile(zipSync(entries, { level: 0 }))(context);
+  };
+}
+
+const KEEP_ONE_PROJECT = "DELETE FROM projects WHERE id != 'WH-07'";
 const exportBackup = tapRow('backup.export.action');
 const expectSummary = expectText('backup.import.warning');
 
@@ -71,7 +92,7 @@ export const BACKUP_SCENES: Scenes = {
   },
   'export-missing-files': {
     statements: [
-      "DELETE FROM projects WHERE id != 'WH-07'",
+      KEEP_ONE_PROJECT,
       "UPDATE photos SET original_path = 'photos/missing-' || id || '.jpg'",
     ],
     steps: [
@@ -80,7 +101,13 @@ export const BACKUP_SCENES: Scenes = {
       expectControl('common.actions.close'),
     ],
   },
-  'import-summary': { steps: [...TO_SETTINGS, importOwnExport, expectSummary] },
+  'import-checking': createFaultScene(
+    'stalledFileStore',
+    'backup.import.checking',
+  ),
+  'import-summary': {
+    steps: [...TO_SETTINGS, importOwnExport(), expectSummary],
+  },
   'import-summary-older': {
     steps: [...TO_SETTINGS, importFile(zipBackup()), expectSummary],
   },
@@ -94,6 +121,10 @@ export const BACKUP_SCENES: Scenes = {
       expectText('backup.import.progress'),
     ],
   },
+  'import-empty-file': createRefusalScene(
+    new Uint8Array(),
+    'backup.refusals.unreadableFile',
+  ),
   'import-not-zip': createRefusalScene(
     strToU8('Site notes, not an archive'),
     'backup.refusals.notZip',
@@ -114,7 +145,28 @@ export const BACKUP_SCENES: Scenes = {
     zipBackup({ projects: [{}] }),
     'backup.refusals.invalidRecords',
   ),
+  'import-too-large': createFaultScene(
+    'oversizedEntries',
+    'backup.import.failed',
+  ),
+  'import-too-many-files': createFaultScene(
+    'excessEntries',
+    'backup.import.failed',
+  ),
+  'import-no-space': createFaultScene('fullStorage', 'backup.import.failed'),
+  'import-missing-files': {
+    statements: [KEEP_ONE_PROJECT],
+    steps: [
+      ...TO_SETTINGS,
+      importOwnExport(/\.(jpg|png)$/),
+      expectText('backup.import.failed'),
+    ],
+  },
 
+  'recovery-app': createFaultScene(
+    'failedUtcOffset',
+    'backup.recovery.appErrorTitle',
+  ),
   'recovery-update': {
     statements: ['PRAGMA user_version = 99'],
     steps: [expectText('backup.recovery.updateTitle')],

@@ -1,3 +1,4 @@
+import { VISIT_LIMITS } from '../../../src/domain/limits';
 import type { Scenes, Step } from '../scene';
 import {
   addFault,
@@ -5,6 +6,7 @@ import {
   executeSql,
   expectControl,
   expectDeleted,
+  expectLoadError,
   expectModal,
   expectSaveError,
   expectText,
@@ -12,7 +14,15 @@ import {
   tapBack,
   tapSave,
 } from '../steps';
-import { createFallbackScenes, PERSON, TO_VISIT, VISIT_ID } from './paths';
+import {
+  createFallbackScenes,
+  DELETE_VISIT,
+  PERSON,
+  TO_PROJECT,
+  TO_VISIT,
+  VISIT,
+  VISIT_ID,
+} from './paths';
 
 const openMarkedPhoto = tapControl(t =>
   t('visits.photos.markedPhoto', { number: 1 }),
@@ -30,6 +40,15 @@ const TO_SIGNED = [
   drawOn('signatures.pad'),
 ];
 const TO_ATTENDEE = [...TO_VISIT, tapControl(PERSON), expectModal];
+/** Copies the visit's first attendee until the list is full. */
+const FILL_ATTENDEES = `
+  WITH RECURSIVE copies (number) AS (
+    SELECT COUNT(*) + 1 FROM attendances WHERE visit_id = '${VISIT_ID}'
+    UNION ALL SELECT number + 1 FROM copies WHERE number < ${VISIT_LIMITS.attendances}
+  )
+  INSERT INTO attendances (id, visit_id, name, signature_path, signed_at, utc_offset_minutes)
+  SELECT id || number, visit_id, name, 'signatures/' || number || '.png', signed_at, utc_offset_minutes
+  FROM copies, attendances WHERE id = '${VISIT_ID}-attendance-0'`;
 
 export const DRAWING_SCENES: Scenes = {
   markup: { steps: TO_MARKUP },
@@ -77,6 +96,22 @@ export const DRAWING_SCENES: Scenes = {
     steps: [...TO_MARKUP, tapControl('photos.delete.action'), expectModal],
   },
 
+  'markup-loading': {
+    steps: [
+      ...TO_VISIT,
+      addFault('stalledDatabase'),
+      openMarkedPhoto,
+      expectControl('common.actions.close'),
+    ],
+  },
+  'markup-error': {
+    steps: [
+      ...TO_VISIT,
+      addFault('failedRead'),
+      openMarkedPhoto,
+      expectLoadError,
+    ],
+  },
   'markup-deleted': {
     steps: [
       ...TO_VISIT,
@@ -110,13 +145,35 @@ export const DRAWING_SCENES: Scenes = {
     ],
   },
   'signature-discard': { steps: [...TO_SIGNED, tapBack, expectModal] },
+  'signature-limit': {
+    steps: [
+      ...TO_VISIT,
+      executeSql(FILL_ATTENDEES),
+      tapControl('visits.addAttendee'),
+      expectText('signatures.limitReached'),
+    ],
+  },
 
   ...createFallbackScenes('signature', {
     path: TO_VISIT,
     open: tapControl('visits.addAttendee'),
+    deletion: DELETE_VISIT,
   }),
 
   attendee: { steps: TO_ATTENDEE },
+  'attendee-limit': {
+    statements: [FILL_ATTENDEES],
+    steps: [
+      ...TO_PROJECT,
+      tapControl(VISIT),
+      tapControl('visits.addAttendee'),
+      expectText(t =>
+        t('common.errors.limits.attendances', {
+          limit: VISIT_LIMITS.attendances,
+        }),
+      ),
+    ],
+  },
   'attendee-delete': {
     steps: [
       ...TO_ATTENDEE,

@@ -15,6 +15,7 @@ export const EMPTY = { data: 'empty' } as const;
 export const PROJECT: Label = /PS-003/;
 export const VISIT: Label = t => t('common.visitNumber', { number: 12 });
 export const VISIT_ID = 'PS-003-visit-12';
+export const DELETE_VISIT = `DELETE FROM visits WHERE id = '${VISIT_ID}'`;
 export const PERSON = PEOPLE.noura.name;
 
 export const TO_PROJECTS = [expectControl(PROJECT)];

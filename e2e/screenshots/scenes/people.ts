@@ -93,6 +93,10 @@ export const PEOPLE_SCENES: Scenes = {
       expectControl('people.form.saveAndLink'),
     ],
   },
+  ...createFallbackScenes('link-person', {
+    path: TO_PROJECT,
+    open: tapControl('people.link.title'),
+  }),
   'linked-person': { steps: TO_LINKED },
   'linked-person-role': {
     steps: [

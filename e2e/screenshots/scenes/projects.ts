@@ -164,6 +164,14 @@ export const PROJECT_SCENES: Scenes = {
       expectSkeleton,
     ],
   },
+  'new-visit-error': {
+    steps: [
+      ...TO_PROJECT,
+      addFault('failedRead'),
+      tapControl('projects.detail.newVisit'),
+      expectLoadError,
+    ],
+  },
   'new-visit-not-saved': {
     steps: [
       ...TO_PROJECT,

@@ -1,6 +1,7 @@
 import { VISIT_TYPES } from '../../../dev/data/demoDirectory';
 import type { Scenes } from '../scene';
 import {
+  executeSql,
   expectControl,
   expectModal,
   expectText,
@@ -57,8 +58,14 @@ export const SETTINGS_SCENES: Scenes = {
   },
   'visit-type': { steps: TO_TYPE },
   ...createFallbackScenes('visit-type', {
-    path: [...TO_TYPES, expectText('visitTypes.list.intro')],
+    // Only a type without visits can be deleted.
+    path: [
+      ...TO_TYPES,
+      expectText('visitTypes.list.intro'),
+      executeSql('DELETE FROM visits'),
+    ],
     open: tapFirst(VISIT_TYPES.inspection.name),
+    deletion: 'DELETE FROM visit_types',
   }),
   'visit-type-new-invalid': {
     steps: [

@@ -14,6 +14,7 @@ import {
 } from '../steps';
 import {
   createFallbackScenes,
+  DELETE_VISIT,
   TO_PROJECT,
   TO_VISIT,
   VISIT,
@@ -129,7 +130,7 @@ export const VISIT_SCENES: Scenes = {
   ...createFallbackScenes('visit', {
     path: TO_PROJECT,
     open: tapControl(VISIT),
-    deletion: `DELETE FROM visits WHERE id = '${VISIT_ID}'`,
+    deletion: DELETE_VISIT,
   }),
 
   'checklist-edit': { steps: TO_EDITOR },
@@ -147,6 +148,7 @@ export const VISIT_SCENES: Scenes = {
   ...createFallbackScenes('checklist-edit', {
     path: TO_VISIT,
     open: tapControl('common.actions.edit'),
+    deletion: DELETE_VISIT,
   }),
 
   'report-progress': {
