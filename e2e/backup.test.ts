@@ -22,7 +22,7 @@ function readArchive({ buffer }: TestFile) {
 }
 
 testJourney(
-  'acceptance check 10: a backup restores everything after all projects are deleted',
+  'a backup restores everything after all projects are deleted',
   { data: 'demo' },
   async ({ page, restartApp }) => {
     const backup = await exportBackup(page);
@@ -56,7 +56,7 @@ testJourney(
 );
 
 testJourney(
-  'acceptance check 11: a corrupted file shows an error and changes nothing',
+  'a corrupted file shows an error and changes nothing',
   { data: 'demo' },
   async ({ page }) => {
     const backup = await exportBackup(page);

@@ -29,6 +29,12 @@ for (const locale of ['en', 'ar']) {
       await page.getByText(t('visitTypes.list.intro')).waitFor();
       await getButton(new RegExp(`^${name}`)).click();
 
+      // The list accepts drags once it has measured its rows and positioned them absolutely.
+      await page
+        .locator('[style*="position: absolute"]')
+        .filter({ has: handles })
+        .nth(2)
+        .waitFor();
       await handles.nth(0).hover();
       const target = await handles.nth(2).boundingBox();
       assert(target);
