@@ -87,3 +87,17 @@ testJourney(
     await getButton(page, 'New project').waitFor();
   },
 );
+
+testJourney(
+  'a double tap on Back closes one screen',
+  { data: 'demo' },
+  async ({ page }) => {
+    await getButton(page, /PS-003/).click();
+    await getButton(page, /^Visit 12 /).click();
+    await getButton(page, 'Camera').waitFor();
+
+    await getButton(page, 'Back').dblclick();
+
+    await getButton(page, 'New visit').click({ trial: true });
+  },
+);

@@ -9,6 +9,7 @@ import {
 import { useLanguage } from '../i18n/useLanguage';
 import { layout } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
+import { BackPressProvider } from './ui/BackButton';
 import { SnackbarProvider } from './ui/SnackbarProvider';
 
 /** What every screen relies on: direction, gestures, insets, the keyboard and snackbars. */
@@ -23,7 +24,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
       />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <SnackbarProvider>{children}</SnackbarProvider>
+          <SnackbarProvider>
+            <BackPressProvider>{children}</BackPressProvider>
+          </SnackbarProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

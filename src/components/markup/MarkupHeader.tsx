@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../theme/layout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
+import { BackButton } from '../ui/BackButton';
 import type { PressHandler } from '../ui/Touchable';
 
 interface MarkupHeaderProps {
@@ -23,9 +23,8 @@ export function MarkupHeader({
   const { t } = useTranslation();
   return (
     <View style={[layout.row, styles.header]}>
-      <IconButton
+      <BackButton
         icon="close"
-        tone="default"
         label={t('common.actions.close')}
         onPress={onClose}
       />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { BackButton } from './BackButton';
 import { HeaderBand } from './HeaderBand';
-import { IconButton } from './IconButton';
 import type { PressHandler } from './Touchable';
 import { UserText } from './UserText';
 
@@ -27,9 +27,8 @@ export function StackHeader({
   const { t } = useTranslation();
   return (
     <HeaderBand style={styles.row}>
-      <IconButton
+      <BackButton
         icon="chevron-back"
-        tone="default"
         label={t('common.actions.back')}
         onPress={onBack}
       />

@@ -1,3 +1,4 @@
+import type { RefObject } from 'react';
 import { useRef } from 'react';
 import type {
   GestureResponderEvent,
@@ -19,6 +20,8 @@ export interface TouchableProps extends Omit<
   repeatable?: boolean;
   /** Ignores presses without looking disabled. */
   busy?: boolean;
+  /** Controls that share it count as one for a double tap. */
+  lastPressAtMsRef?: RefObject<number>;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,13 +33,15 @@ export function Touchable({
   onPress,
   repeatable = false,
   busy = false,
+  lastPressAtMsRef,
   disabled,
   role = 'button',
   style,
   ...pressableProps
 }: TouchableProps) {
   const isPending = useRef(false);
-  const lastPressAtMs = useRef(-Infinity);
+  const ownPressAtMs = useRef(-Infinity);
+  const lastPressAtMs = lastPressAtMsRef ?? ownPressAtMs;
 
   async function pressOnce(event?: GestureResponderEvent) {
     const pressAtMs = event?.timeStamp;
