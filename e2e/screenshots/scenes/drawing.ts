@@ -9,6 +9,7 @@ import {
   expectLoadError,
   expectModal,
   expectSaveError,
+  expectSkeleton,
   expectText,
   tapControl,
   tapBack,
@@ -101,7 +102,7 @@ export const DRAWING_SCENES: Scenes = {
       ...TO_VISIT,
       addFault('stalledDatabase'),
       openMarkedPhoto,
-      expectControl('common.actions.close'),
+      expectSkeleton,
     ],
   },
   'markup-error': {

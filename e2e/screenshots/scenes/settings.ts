@@ -1,11 +1,14 @@
 import { VISIT_TYPES } from '../../../dev/data/demoDirectory';
 import type { Scenes } from '../scene';
 import {
+  addFault,
   executeSql,
   expectControl,
   expectModal,
+  expectSaveError,
   expectText,
   fillField,
+  tapBack,
   tapControl,
   tapFirst,
   tapRow,
@@ -47,6 +50,16 @@ export const SETTINGS_SCENES: Scenes = {
       expectText('settings.author.explanation'),
     ],
   },
+  'prepared-by-not-saved': {
+    steps: [
+      ...TO_SETTINGS,
+      tapRow('settings.preparedBy'),
+      fillField('settings.author.name', 'Sara'),
+      addFault('fullStorage'),
+      tapSave,
+      expectSaveError,
+    ],
+  },
 
   'visit-types': {
     statements: ["UPDATE visit_types SET archived = 1 WHERE id = 'type-2'"],
@@ -73,6 +86,17 @@ export const SETTINGS_SCENES: Scenes = {
       tapControl('visitTypes.newType'),
       tapSave,
       expectText('common.validation.required'),
+    ],
+  },
+  'visit-type-not-saved': {
+    steps: [...TO_TYPE, addFault('fullStorage'), tapSave, expectSaveError],
+  },
+  'visit-type-discard': {
+    steps: [
+      ...TO_TYPE,
+      tapFirst('common.actions.remove'),
+      tapBack,
+      expectModal,
     ],
   },
   'visit-type-delete': {

@@ -3,6 +3,8 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { MarkupHeader } from '../../components/markup/MarkupHeader';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Screen } from '../../components/ui/Screen';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { SkeletonBlock } from '../../components/ui/SkeletonBlock';
 import { useNumberedPhoto } from '../../hooks/usePhotoMarkup';
 import type { ScreenProps } from '../../navigation/routes';
 import { darkTheme, fixedColors } from '../../theme/colors';
@@ -24,7 +26,15 @@ export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>) {
         ) : (
           <>
             <MarkupHeader onClose={goBack} />
-            <QueryFallback query={query} skeleton={null} onBack={goBack} />
+            <QueryFallback
+              query={query}
+              skeleton={
+                <Skeleton style={styles.skeleton}>
+                  <SkeletonBlock height={240} />
+                </Skeleton>
+              }
+              onBack={goBack}
+            />
           </>
         )}
       </Screen>
@@ -34,4 +44,5 @@ export function PhotoMarkupScreen({ route }: ScreenProps<'PhotoMarkup'>) {
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: fixedColors.photoBackdrop },
+  skeleton: { flex: 1, justifyContent: 'center' },
 });
