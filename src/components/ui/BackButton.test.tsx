@@ -5,7 +5,7 @@ import { VisitTypesPage } from '../../../test/pages/VisitTypesPage';
 import { createDevice } from '../../../test/support/device';
 import { launchApp } from '../../../test/support/launchApp';
 
-/** Opens Settings, then Visit types, then the editor of a new type. */
+/** Opens Settings, then Visit Types, then the editor of a new type. */
 async function openTwoScreens() {
   const projects = await launchApp(createDevice(), ProjectsPage);
   const settings = await projects.openTab('settings', SettingsPage);
@@ -25,7 +25,7 @@ test('a double tap on Back closes one screen', async () => {
 
   await pressBackAt(1000, 1300);
 
-  expect(screen.getByRole('heading', { name: /Visit types/ })).toBeVisible();
+  expect(screen.getByRole('heading', { name: /Visit Types/ })).toBeVisible();
 });
 
 test('two taps on Back half a second apart close two screens', async () => {
