@@ -29,7 +29,7 @@ function findShareButton({ page, t }: Preview) {
 }
 
 async function openLatestVisit({ page, t }: Preview, projectName: string) {
-  const visitName = `${t('common.visitNumber', { number: 12 })}.`;
+  const visitName = t('common.visitNumber', { number: 12 });
   await page.getByRole('button', { name: projectName }).click();
   await page.getByRole('button', { name: visitName }).click();
   await page.getByRole('checkbox').first().waitFor();
