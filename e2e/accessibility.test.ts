@@ -9,17 +9,17 @@ void describe(
   () => {
     for (const locale of ['en', 'ar'] as const) {
       void test(`in ${locale}`, { concurrency: 1 }, async context => {
-        const { page, playScene, frameScene, closePreview } =
+        const { page, playScene, setColorScheme, frameScene, closePreview } =
           await openScenePlayer(locale);
         try {
           for (const [name, scene] of Object.entries(SCENES)) {
             await context.test(name, async () => {
-              await page.emulateMedia({ colorScheme: 'light' });
+              await setColorScheme('light');
               await playScene(scene);
               await frameScene(scene);
               await checkAccessibility(page);
 
-              await page.emulateMedia({ colorScheme: 'dark' });
+              await setColorScheme('dark');
               await frameScene(scene);
               await checkContrast(page);
             });

@@ -38,10 +38,8 @@ async function captureScenes(locale: 'en' | 'ar', data: 'demo' | 'long') {
   if (!firstVariant) {
     return;
   }
-  const { page, playScene, frameScene, closePreview } = await openScenePlayer(
-    locale,
-    Number(options.scale),
-  );
+  const { page, playScene, setColorScheme, frameScene, closePreview } =
+    await openScenePlayer(locale, Number(options.scale));
   for (const [sceneName, scene] of Object.entries(SCENES)) {
     // A scene with its own data set has no long-text form.
     if (
@@ -55,7 +53,7 @@ async function captureScenes(locale: 'en' | 'ar', data: 'demo' | 'long') {
       await playScene(scene, data);
       for (const { name, viewport, colorScheme } of variants) {
         await page.setViewportSize(viewport);
-        await page.emulateMedia({ colorScheme });
+        await setColorScheme(colorScheme);
         await frameScene(scene);
         await page.screenshot({ path: `screenshots/${sceneName}.${name}.png` });
       }

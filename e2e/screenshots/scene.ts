@@ -79,6 +79,12 @@ export async function openScenePlayer(
     await page.mouse.move(0, 0);
   }
 
+  /** Waits first: Chromium sends no change event if a render reads the new scheme before the next frame. */
+  async function setColorScheme(colorScheme: 'light' | 'dark') {
+    await waitUntilRendered(page);
+    await page.emulateMedia({ colorScheme });
+  }
+
   /** Call it after a change of viewport or colour scheme too. */
   async function frameScene({ scrollTo }: Scene) {
     await waitUntilRendered(page);
@@ -91,11 +97,18 @@ export async function openScenePlayer(
           element.style.scrollMarginTop = '24px';
           element.scrollIntoView();
         });
-      await waitUntilRendered(page);
+    } else {
+      // A smaller viewport can leave the field being typed in out of view.
+      await page.evaluate(() =>
+        document
+          .querySelector('input:focus, textarea:focus')
+          ?.scrollIntoView({ block: 'nearest' }),
+      );
     }
+    await waitUntilRendered(page);
   }
 
-  return { page, playScene, frameScene, closePreview };
+  return { page, playScene, setColorScheme, frameScene, closePreview };
 }
 
 /** Keeps snackbars and location requests from timing out before a scene's last variant. */

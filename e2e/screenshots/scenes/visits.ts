@@ -56,6 +56,7 @@ export const VISIT_SCENES: Scenes = {
       tickIssue,
       expectText(t => t('visits.issue.fixedIn', { number: 12 })),
     ],
+    scrollTo: t => t('visits.issue.fixedIn', { number: 12 }),
   },
   'visit-new-item': {
     steps: [

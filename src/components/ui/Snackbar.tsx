@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     backgroundColor: darkTheme.colors.surfaceAlt,
     boxShadow: `0 4px 12px ${fixedColors.shadow}`,
   },
-  message: { flexGrow: 1, flexBasis: '65%', paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexBasis: '65%', marginVertical: spacing.md },
 });
