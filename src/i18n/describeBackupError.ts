@@ -49,7 +49,7 @@ export function describeBackupError(error: unknown, t: TFunction): string {
   if (error instanceof BackupRefusedError) {
     return t(`backup.refusals.${error.reason}`, {
       dataLimit: formatByteCount(BACKUP_LIMITS.dataByteCount, t),
-      entryLimit: BACKUP_LIMITS.entryCount,
+      entryLimit: BACKUP_LIMITS.entryCount.toLocaleString('en-US'),
     });
   }
   return describeError(error, t);
