@@ -90,6 +90,11 @@ export function injectFaults(
     },
     fileStore: {
       ...fileStore,
+      async getByteCount(path) {
+        return faults.has('oversizedEntries') && path.endsWith('/data.json')
+          ? BACKUP_LIMITS.dataByteCount + 1
+          : fileStore.getByteCount(path);
+      },
       async getFreeByteCount() {
         await stallOn('stalledFileStore');
         return faults.has('fullStorage') ? 0 : fileStore.getFreeByteCount();

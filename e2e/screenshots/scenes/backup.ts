@@ -9,10 +9,11 @@ import {
   chooseFile,
   expectControl,
   expectText,
+  tapBack,
   tapControl,
   tapRow,
 } from '../steps';
-import { TO_SETTINGS, TO_VISIT } from './paths';
+import { TO_FAILED_PHOTO, TO_SETTINGS, TO_VISIT } from './paths';
 
 function createFile(content: Uint8Array): TestFile {
   return {
@@ -99,6 +100,27 @@ export const BACKUP_SCENES: Scenes = {
       ...TO_SETTINGS,
       exportBackup,
       expectControl('common.actions.close'),
+    ],
+  },
+  'export-over-limit': {
+    statements: [KEEP_ONE_PROJECT],
+    steps: [
+      ...TO_SETTINGS,
+      addFault('oversizedEntries'),
+      exportBackup,
+      expectText('backup.export.overLimit'),
+    ],
+  },
+  'export-unsaved-work': {
+    steps: [
+      ...TO_FAILED_PHOTO,
+      tapBack,
+      // A second Back within the double-tap interval would be ignored.
+      ({ page }) => page.waitForTimeout(500),
+      tapBack,
+      ...TO_SETTINGS,
+      exportBackup,
+      expectText('backup.export.unsavedWork'),
     ],
   },
   'import-checking': createFaultScene(

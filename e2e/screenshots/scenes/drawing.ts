@@ -1,4 +1,3 @@
-import { VISIT_LIMITS } from '../../../src/domain/limits';
 import type { Scenes, Step } from '../scene';
 import {
   addFault,
@@ -18,6 +17,8 @@ import {
 import {
   createFallbackScenes,
   DELETE_VISIT,
+  expectLimitMessage,
+  selectFreeRows,
   PERSON,
   TO_PROJECT,
   TO_VISIT,
@@ -43,10 +44,7 @@ const TO_SIGNED = [
 const TO_ATTENDEE = [...TO_VISIT, tapControl(PERSON), expectModal];
 /** Copies the visit's first attendee until the list is full. */
 const FILL_ATTENDEES = `
-  WITH RECURSIVE copies (number) AS (
-    SELECT COUNT(*) + 1 FROM attendances WHERE visit_id = '${VISIT_ID}'
-    UNION ALL SELECT number + 1 FROM copies WHERE number < ${VISIT_LIMITS.attendances}
-  )
+  ${selectFreeRows('attendances', 'attendances')}
   INSERT INTO attendances (id, visit_id, name, signature_path, signed_at, utc_offset_minutes)
   SELECT id || number, visit_id, name, 'signatures/' || number || '.png', signed_at, utc_offset_minutes
   FROM copies, attendances WHERE id = '${VISIT_ID}-attendance-0'`;
@@ -168,11 +166,7 @@ export const DRAWING_SCENES: Scenes = {
       ...TO_PROJECT,
       tapControl(VISIT),
       tapControl('visits.addAttendee'),
-      expectText(t =>
-        t('common.errors.limits.attendances', {
-          limit: VISIT_LIMITS.attendances,
-        }),
-      ),
+      expectLimitMessage('attendances'),
     ],
   },
   'attendee-delete': {

@@ -1,7 +1,10 @@
 import { PEOPLE } from '../../../dev/data/demoDirectory';
+import { VISIT_LIMITS } from '../../../src/domain/limits';
+import type { VisitLimitName } from '../../../src/domain/limits';
 import type { Label, Scene, Scenes, Step } from '../scene';
 import {
   addFault,
+  chooseFile,
   executeSql,
   expectControl,
   expectDeleted,
@@ -30,6 +33,33 @@ export const TO_SETTINGS = [
   tapControl('common.tabs.settings', 'tab'),
   expectText('settings.privacy'),
 ];
+
+export const TO_FAILED_PHOTO = [
+  ...TO_VISIT,
+  chooseFile('visits.gallery', () => ({
+    name: 'site.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('not an image'),
+  })),
+  expectText('visits.photos.unreadable'),
+];
+
+/** The start of an INSERT whose table `copies` has one `number` for each row that the visit can still take. */
+export function selectFreeRows(
+  tableName: string,
+  limitName: VisitLimitName,
+): string {
+  return `WITH RECURSIVE copies (number) AS (
+    SELECT COUNT(*) + 1 FROM ${tableName} WHERE visit_id = '${VISIT_ID}'
+    UNION ALL SELECT number + 1 FROM copies WHERE number < ${VISIT_LIMITS[limitName]}
+  )`;
+}
+
+export function expectLimitMessage(limitName: VisitLimitName): Step {
+  return expectText(t =>
+    t(`common.errors.limits.${limitName}`, { limit: VISIT_LIMITS[limitName] }),
+  );
+}
 
 interface ScreenEntry {
   /** The steps to the screen before it. */

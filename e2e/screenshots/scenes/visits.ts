@@ -4,6 +4,7 @@ import type { Scenes } from '../scene';
 import {
   addFault,
   chooseFile,
+  executeSql,
   expectControl,
   expectModal,
   expectText,
@@ -15,6 +16,9 @@ import {
 import {
   createFallbackScenes,
   DELETE_VISIT,
+  expectLimitMessage,
+  selectFreeRows,
+  TO_FAILED_PHOTO,
   TO_PROJECT,
   TO_VISIT,
   VISIT,
@@ -32,15 +36,14 @@ const TO_EDITOR = [
   tapControl('common.actions.edit'),
   expectText('visitTypes.items.hint'),
 ];
-const TO_FAILED_PHOTO = [
-  ...TO_VISIT,
-  chooseFile('visits.gallery', () => ({
-    name: 'site.jpg',
-    mimeType: 'image/jpeg',
-    buffer: Buffer.from('not an image'),
-  })),
-  expectText('visits.photos.unreadable'),
-];
+const FILL_PHOTOS = `${selectFreeRows('photos', 'photos')}
+  INSERT INTO photos (id, visit_id, project_id, original_path, taken_at, width, height)
+  SELECT 'copy-' || number, visit_id, project_id, original_path, taken_at, width, height
+  FROM copies, (SELECT * FROM photos WHERE visit_id = '${VISIT_ID}' LIMIT 1)`;
+const FILL_CHECKLIST = `${selectFreeRows('checklist_items', 'checklistItems')}
+  INSERT INTO checklist_items (id, visit_id, project_id, label, done, sort_order)
+  SELECT 'copy-' || copies.number, id, project_id, copies.number, 0, copies.number
+  FROM copies, visits WHERE id = '${VISIT_ID}'`;
 const tickIssue = tapControl(FLANGE_LABEL, 'checkbox');
 const shareReport = tapControl('reports.share');
 
@@ -63,6 +66,25 @@ export const VISIT_SCENES: Scenes = {
       ...TO_VISIT,
       tapControl('visitTypes.items.add'),
       fillField('visitTypes.items.newItem', 'PRV-2'),
+    ],
+  },
+  'visit-item-limit': {
+    steps: [
+      ...TO_VISIT,
+      executeSql(FILL_CHECKLIST),
+      tapControl('visitTypes.items.add'),
+      fillField('visitTypes.items.newItem', 'PRV-2'),
+      ({ page }) => page.keyboard.press('Enter'),
+      expectLimitMessage('checklistItems'),
+    ],
+    scrollTo: t => t('common.issue.openSince', { number: 11 }),
+  },
+  'visit-photo-limit': {
+    steps: [
+      ...TO_VISIT,
+      executeSql(FILL_PHOTOS),
+      tapControl('visits.camera'),
+      expectLimitMessage('photos'),
     ],
   },
   'visit-not-saved': {
