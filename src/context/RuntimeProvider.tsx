@@ -45,7 +45,7 @@ export function RuntimeProvider({ runtime, children }: RuntimeProviderProps) {
         // Results such as "Today" and the stale count depend on the clock.
         void invalidateRecords(queryClient);
       } else {
-        void runtime.autosave.flush();
+        void runtime.autosave.flushDrafts();
       }
     });
     return () => subscription.remove();

@@ -11,5 +11,5 @@ export function useAutosaveStatus(): SaveStatus {
 export function useAutosaveFailure() {
   const { autosave } = useRuntime();
   const error = useStore(autosave.state, state => state.error);
-  return { error, retry: autosave.flush };
+  return { error, retry: autosave.flushDrafts };
 }

@@ -16,7 +16,7 @@ export function useAutosavedLabel(item: ChecklistItem) {
   const initialText = autosave.getDraftTexts().get(draftKey) ?? item.label;
   const textBeforeEdit = useRef(initialText);
 
-  useEffect(() => () => void autosave.flush(), [autosave]);
+  useEffect(() => () => void autosave.flushDrafts(), [autosave]);
 
   function onChangeText(text: string) {
     // Erasing a label letter by letter would otherwise leave its first letter stored.
@@ -37,7 +37,7 @@ export function useAutosavedLabel(item: ChecklistItem) {
     if (itemLabelInputSchema.safeParse(text).success) {
       textBeforeEdit.current = text;
     }
-    void autosave.flush();
+    void autosave.flushDrafts();
   }
 
   return { initialText, onChangeText, onBlur };

@@ -32,7 +32,7 @@ async function typeNote(text, write = async () => new Date()) {
   );
   render(createTree());
   fireEvent.changeText(screen.getByTestId('note'), text);
-  await act(() => runtime.autosave.flush());
+  await act(() => runtime.autosave.flushDrafts());
   return keys => screen.rerenderAsync(createTree(keys));
 }
 

@@ -45,6 +45,6 @@ export function useAutosavedText<Value>({
     value,
     error: describeInputError(schema, value, t),
     onChangeText,
-    onBlur: () => void autosave.flush(),
+    onBlur: () => void autosave.flushDrafts(),
   };
 }

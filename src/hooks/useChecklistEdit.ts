@@ -31,7 +31,7 @@ export function useMoveChecklistItem(visitId: string) {
 export function useRemoveChecklistItem() {
   return useRecordMutation(async (runtime, entry: EditableEntry) => {
     // Undo must bring back the label that was just typed.
-    await runtime.autosave.flush();
+    await runtime.autosave.flushDrafts();
     return removeChecklistItem(runtime, entry);
   });
 }

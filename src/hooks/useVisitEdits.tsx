@@ -11,7 +11,9 @@ const VisitEditsContext = createContext<VisitEdits | null>(null);
 export function VisitEditsProvider({ children }: { children: ReactNode }) {
   const { autosave } = useRuntime();
   const [edits] = useState(() => createVisitEdits(autosave.getDraftTexts()));
-  useFocusEffect(useCallback(() => () => void autosave.flush(), [autosave]));
+  useFocusEffect(
+    useCallback(() => () => void autosave.flushDrafts(), [autosave]),
+  );
   return <VisitEditsContext value={edits}>{children}</VisitEditsContext>;
 }
 

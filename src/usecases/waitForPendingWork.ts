@@ -10,5 +10,5 @@ export async function waitForPendingWork({
   photoQueue,
 }: AppRuntime): Promise<boolean> {
   await photoQueue.waitUntilIdle();
-  return autosave.flush();
+  return autosave.flushDrafts();
 }

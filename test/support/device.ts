@@ -22,7 +22,7 @@ function createProcessDriver(device) {
   let connection = null;
   let isAlive = true;
 
-  async function execute(sql, parameters) {
+  async function executeStatement(sql, parameters) {
     await device.beforeStatement(sql, parameters);
     if (!isAlive) {
       return new Promise(() => {});
@@ -32,7 +32,7 @@ function createProcessDriver(device) {
     return connection.execute(sql, parameters);
   }
 
-  async function close() {
+  async function closeConnection() {
     const closingConnection = connection;
     connection = null;
     // The library refuses to close while a statement is in flight.
@@ -49,11 +49,11 @@ function createProcessDriver(device) {
       connection = await nativeDriver.open(
         nativeDriver.getDatabasePath(databaseName),
       );
-      return { execute, close };
+      return { execute: executeStatement, close: closeConnection };
     },
     kill() {
       isAlive = false;
-      return close();
+      return closeConnection();
     },
   };
 }

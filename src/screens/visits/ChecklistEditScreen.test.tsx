@@ -122,7 +122,7 @@ test('erasing a label letter by letter shows an error and keeps the whole label'
   await editor.typeLabel('');
   await editor.findText('Fill in this field.');
   await editor.finish();
-  await editor.device.runtime.autosave.flush();
+  await editor.device.runtime.autosave.flushDrafts();
 
   expect(await readLabels(editor)).toContain('Grid');
 });
@@ -133,7 +133,7 @@ test('an over-long label shows an error and keeps the stored one', async () => {
   await editor.renameItem('Grid', 'x'.repeat(201));
   await editor.findText(/limit is 200/);
   await editor.finish();
-  await editor.device.runtime.autosave.flush();
+  await editor.device.runtime.autosave.flushDrafts();
 
   expect(await readLabels(editor)).toContain('Grid');
 });

@@ -27,8 +27,8 @@ test('a keystroke during a write is written afterwards', async () => {
   write.mockImplementationOnce(async () => typeText('Crack at B4'));
   typeText('Crack');
 
-  await autosave.flush();
-  await autosave.flush();
+  await autosave.flushDrafts();
+  await autosave.flushDrafts();
 
   expect(write).toHaveBeenLastCalledWith('Crack at B4');
 });
@@ -38,7 +38,7 @@ test('a failed write keeps the text', async () => {
   write.mockRejectedValueOnce(new Error('disk I/O error'));
   typeText('Crack');
 
-  expect(await autosave.flush()).toBe(false);
+  expect(await autosave.flushDrafts()).toBe(false);
   expect(autosave.getDraftTexts().get('notes')).toBe('Crack');
 });
 
@@ -49,8 +49,8 @@ test('the status goes from saving to failed, and to saved after a retry', async 
   write.mockRejectedValueOnce(new Error('disk I/O error'));
 
   typeText('Crack');
-  await autosave.flush();
-  await autosave.flush();
+  await autosave.flushDrafts();
+  await autosave.flushDrafts();
 
   expect(statuses).toEqual(['saving', 'failed', 'saved']);
 });

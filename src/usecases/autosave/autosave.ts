@@ -25,7 +25,7 @@ export interface Autosave {
   /** The text of each draft that is not stored yet, by key. */
   getDraftTexts(): Map<string, string>;
   /** Writes every draft now. One that fails is kept; the result says whether all were stored. */
-  flush(): Promise<boolean>;
+  flushDrafts(): Promise<boolean>;
   /** Records that the field `key` shows text that cannot be stored. Call the result once it no longer does. */
   markInvalid(key: string): () => void;
   hasInvalidText(): boolean;
@@ -64,21 +64,21 @@ export function createAutosave(): Autosave {
     return errors.length === 0;
   }
 
-  function flush(): Promise<boolean> {
+  function flushDrafts(): Promise<boolean> {
     clearTimeout(timer);
     return flushLock.runExclusive(writeDrafts);
   }
 
   return {
     state,
-    flush,
+    flushDrafts,
     setDraft(key, draft) {
       drafts.set(key, draft);
       if (state.getState().status === 'saved') {
         state.setState({ status: 'saving' });
       }
       clearTimeout(timer);
-      timer = setTimeout(flush, AUTOSAVE_DELAY_MS);
+      timer = setTimeout(flushDrafts, AUTOSAVE_DELAY_MS);
     },
     markInvalid(key) {
       invalidKeys.add(key);

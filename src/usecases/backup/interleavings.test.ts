@@ -136,7 +136,7 @@ describe('import', () => {
 
     await importArchive(device, archive);
 
-    await device.runtime.autosave.flush();
+    await device.runtime.autosave.flushDrafts();
     expect(await readContents(device)).toEqual(backedUpContents);
   });
 

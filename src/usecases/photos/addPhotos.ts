@@ -25,7 +25,7 @@ async function prepareForPicker(
   { autosave, database, services }: AppRuntime,
   visitId: string,
 ): Promise<number> {
-  await autosave.flush();
+  await autosave.flushDrafts();
   await assertFreeStorage(services.fileStore);
   const photoCount = await countStoredAndPendingPhotos(database, visitId);
   assertWithinVisitLimit('photos', photoCount + 1);

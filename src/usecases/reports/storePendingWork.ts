@@ -44,7 +44,7 @@ export async function storePendingWork(
   runtime.photoQueue.enqueue(earlierFailures.map(({ photo }) => photo));
 
   if (!(await waitForPendingWork(runtime))) {
-    throw new UnsavedTextError('autosave.flush left drafts unwritten', {
+    throw new UnsavedTextError('autosave.flushDrafts left drafts unwritten', {
       cause: runtime.autosave.state.getState().error,
     });
   }

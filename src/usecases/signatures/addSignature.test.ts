@@ -47,7 +47,7 @@ test('a note typed just before signing is not a later edit', async () => {
   });
 
   await signVisit(device);
-  await autosave.flush();
+  await autosave.flushDrafts();
 
   const { visits, attendances } = await readRecords(device);
   expect(

@@ -27,7 +27,7 @@ export async function addSignature(
 ): Promise<void> {
   const { clock, fileStore } = runtime.services;
   // Text typed before signing must be stored before `signedAt`, or it counts as a later edit.
-  await runtime.autosave.flush();
+  await runtime.autosave.flushDrafts();
   const signedAt = clock.getNow();
   const fix = await waitForFix();
   const location = fix
