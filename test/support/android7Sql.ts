@@ -20,3 +20,6 @@ export function assertAndroid7AcceptsSql(sql) {
   }
   checkedStatements.add(sql);
 }
+
+// The engine has a fixed 16 MB heap, which every test file of a worker shares.
+afterAll(() => android7Database?.close());
